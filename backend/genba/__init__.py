@@ -1,0 +1,1 @@
+"""API, background worker and back office of Genba English."""

@@ -1,0 +1,3 @@
+from genba.cli import app
+
+app(prog_name="genba")
