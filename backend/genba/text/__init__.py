@@ -1,0 +1,1 @@
+"""Pure English and Japanese text rules. Nothing in this package performs I/O."""
