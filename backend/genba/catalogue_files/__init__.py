@@ -1,7 +1,7 @@
 """Reads and validates the bundled catalogue under `backend/content/`."""
 
 from genba.catalogue_files.errors import CatalogueFileError
-from genba.catalogue_files.reader import DEFAULT_CONTENT_DIRECTORY, read_catalogue
+from genba.catalogue_files.reader import read_catalogue
 from genba.catalogue_files.records import (
     ArticleRecord,
     Catalogue,
@@ -14,7 +14,6 @@ from genba.catalogue_files.records import (
 )
 
 __all__ = [
-    "DEFAULT_CONTENT_DIRECTORY",
     "ArticleRecord",
     "Catalogue",
     "CatalogueFileError",

@@ -90,8 +90,7 @@ def _check_amounts(industry: IndustryRecord) -> Iterator[ContentProblem]:
     if non_noun_count < len(words) * MINIMUM_NON_NOUN_SHARE:
         yield ContentProblem(
             location,
-            f"{non_noun_count} of {len(words)} words are not nouns, "
-            f"expected at least {MINIMUM_NON_NOUN_SHARE:.0%}",
+            f"{non_noun_count} of {len(words)} words are not nouns, expected at least {MINIMUM_NON_NOUN_SHARE:.0%}",
         )
 
     if len(industry.dialogues) != DIALOGUE_COUNT:
@@ -119,17 +118,14 @@ def _check_words(industry: IndustryRecord) -> Iterator[ContentProblem]:
         if token_count not in EXAMPLE_TOKEN_COUNTS:
             yield ContentProblem(
                 replace(word.location, column="example_en"),
-                f"example of {word.headword!r} has {token_count} words, "
-                f"expected {_format_range(EXAMPLE_TOKEN_COUNTS)}",
+                f"example of {word.headword!r} has {token_count} words, expected {_format_range(EXAMPLE_TOKEN_COUNTS)}",
             )
 
 
 def _check_dialogue(dialogue: DialogueRecord, industry: IndustryRecord) -> Iterator[ContentProblem]:
     messages = []
     if len(dialogue.lines) not in DIALOGUE_LINE_COUNTS:
-        messages.append(
-            f"has {len(dialogue.lines)} lines, expected {_format_range(DIALOGUE_LINE_COUNTS)}"
-        )
+        messages.append(f"has {len(dialogue.lines)} lines, expected {_format_range(DIALOGUE_LINE_COUNTS)}")
     speaker_count = len({line.speaker for line in dialogue.lines})
     if speaker_count != DIALOGUE_SPEAKER_COUNT:
         messages.append(f"has {speaker_count} speakers, expected {DIALOGUE_SPEAKER_COUNT}")
@@ -199,13 +195,9 @@ def _check_coverage(catalogue: Catalogue) -> Iterator[ContentProblem]:
 
 
 def _collect_known_forms(catalogue: Catalogue) -> set[str]:
-    known_forms = {
-        form for industry in catalogue.industries for word in industry.words for form in word.forms
-    }
+    known_forms = {form for industry in catalogue.industries for word in industry.words for form in word.forms}
     for entry in catalogue.dictionary_entries:
-        known_forms.update(
-            generate_forms(entry.headword, entry.part_of_speech, entry.irregular_forms)
-        )
+        known_forms.update(generate_forms(entry.headword, entry.part_of_speech, entry.irregular_forms))
     return known_forms
 
 

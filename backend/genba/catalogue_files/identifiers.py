@@ -21,10 +21,6 @@ def derive_dialogue_id(industry_slug: str, slug: str) -> UUID:
     return uuid5(_NAMESPACE, f"dialogue/{industry_slug}/{slug}")
 
 
-def derive_dialogue_line_id(dialogue_id: UUID, order: int) -> UUID:
-    return uuid5(dialogue_id, f"line/{order}")
-
-
 def derive_article_id(industry_slug: str, slug: str) -> UUID:
     return uuid5(_NAMESPACE, f"article/{industry_slug}/{slug}")
 

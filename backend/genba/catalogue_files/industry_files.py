@@ -108,13 +108,13 @@ def read_units(path: Path, industry_slug: str) -> tuple[UnitRecord, ...]:
 def read_dialogues(path: Path, industry_slug: str) -> tuple[DialogueRecord, ...]:
     """Read a `dialogues.yaml`."""
     records: dict[str, DialogueRecord] = {}
-    for index, dialogue in enumerate(parse_yaml(read_text(path), path, _DIALOGUES_SCHEMA)):
+    dialogues = parse_yaml(read_text(path), path, _DIALOGUES_SCHEMA)
+    for index, dialogue in enumerate(dialogues):
         if dialogue.slug in records:
             location = Location(path, column=f"{index}.slug")
             raise CatalogueFileError(location, f"duplicate slug {dialogue.slug!r}")
-        dialogue_id = identifiers.derive_dialogue_id(industry_slug, dialogue.slug)
         records[dialogue.slug] = DialogueRecord(
-            id=dialogue_id,
+            id=identifiers.derive_dialogue_id(industry_slug, dialogue.slug),
             slug=dialogue.slug,
             title=dialogue.title,
             scene=dialogue.scene,
@@ -122,7 +122,6 @@ def read_dialogues(path: Path, industry_slug: str) -> tuple[DialogueRecord, ...]
             sort_order=index,
             lines=tuple(
                 DialogueLineRecord(
-                    id=identifiers.derive_dialogue_line_id(dialogue_id, order),
                     order=order,
                     speaker=line.speaker,
                     text_en=line.text_en,

@@ -68,7 +68,7 @@ def parse_yaml(text: str, path: Path, schema: TypeAdapter[Document]) -> Document
     """Parse `text`, read from `path`. Every scalar is a string until `schema` converts it."""
     try:
         # The base loader keeps `No` and `10:30` as text instead of a boolean and a number.
-        document = yaml.load(text, Loader=yaml.CBaseLoader)  # noqa: S506
+        document = yaml.load(text, Loader=yaml.CBaseLoader)
     except yaml.MarkedYAMLError as error:
         mark = error.problem_mark
         location = Location(path, mark.line + 1, str(mark.column + 1)) if mark else Location(path)

@@ -22,8 +22,6 @@ from genba.catalogue_files.parsing import (
 )
 from genba.catalogue_files.records import Catalogue, DictionaryRecord, IndustryRecord
 
-DEFAULT_CONTENT_DIRECTORY = Path(__file__).resolve().parents[2] / "content"
-
 
 class _Industry(FileModel):
     slug: Slug
@@ -63,9 +61,7 @@ def read_industry_tree(content_directory: Path) -> tuple[IndustryRecord, ...]:
     """Read `industries.yaml` into records without units, dialogues or articles."""
     path = content_directory / "industries.yaml"
     records: dict[str, IndustryRecord] = {}
-    for industry, parent_id, sort_order in _flatten_tree(
-        parse_yaml(read_text(path), path, _TREE_SCHEMA)
-    ):
+    for industry, parent_id, sort_order in _flatten_tree(parse_yaml(read_text(path), path, _TREE_SCHEMA)):
         if industry.slug in records:
             location = Location(path, column="slug")
             raise CatalogueFileError(location, f"duplicate slug {industry.slug!r}")

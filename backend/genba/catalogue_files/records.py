@@ -34,7 +34,6 @@ class UnitRecord:
 
 @dataclass(frozen=True)
 class DialogueLineRecord:
-    id: UUID
     order: int
     speaker: str
     text_en: str

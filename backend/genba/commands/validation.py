@@ -8,7 +8,6 @@ from typing import Annotated
 import typer
 
 from genba.catalogue_files import (
-    DEFAULT_CONTENT_DIRECTORY,
     CatalogueFileError,
     IndustryRecord,
     read_catalogue,
@@ -19,6 +18,7 @@ from genba.catalogue_files.catalogue_rules import (
     validate_industry,
 )
 from genba.catalogue_files.reader import read_industry_content, read_industry_tree
+from genba.config import CONTENT_DIRECTORY
 
 commands = typer.Typer()
 
@@ -31,11 +31,9 @@ ContentDirectoryOption = Annotated[
 def validate_content(
     industry_slug: Annotated[
         str | None,
-        typer.Option(
-            "--industry", metavar="SLUG", help="Check one industry, without the dictionary."
-        ),
+        typer.Option("--industry", metavar="SLUG", help="Check one industry, without the dictionary."),
     ] = None,
-    content_directory: ContentDirectoryOption = DEFAULT_CONTENT_DIRECTORY,
+    content_directory: ContentDirectoryOption = CONTENT_DIRECTORY,
 ) -> None:
     """Check the content files against the writing standard."""
     with _exit_on_file_error():
@@ -53,7 +51,7 @@ def validate_content(
 
 @commands.command("list-missing-lemmas")
 def list_missing_lemmas(
-    content_directory: ContentDirectoryOption = DEFAULT_CONTENT_DIRECTORY,
+    content_directory: ContentDirectoryOption = CONTENT_DIRECTORY,
     include_capitalized: Annotated[
         bool, typer.Option(help="Also list names and words that only start a sentence.")
     ] = False,
@@ -68,9 +66,7 @@ def list_missing_lemmas(
 
 def _read_industry(content_directory: Path, slug: str) -> IndustryRecord:
     industry_by_slug = {
-        industry.slug: industry
-        for industry in read_industry_tree(content_directory)
-        if not industry.is_group
+        industry.slug: industry for industry in read_industry_tree(content_directory) if not industry.is_group
     }
     if slug not in industry_by_slug:
         message = f"{slug!r} is not one of {', '.join(industry_by_slug)}"

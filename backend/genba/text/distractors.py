@@ -18,9 +18,7 @@ def is_usable_distractor(word_meanings: Sequence[str], candidate_meanings: Seque
     )
 
 
-def has_enough_distractors(
-    word_meanings: Sequence[str], candidates: Iterable[Sequence[str]]
-) -> bool:
+def has_enough_distractors(word_meanings: Sequence[str], candidates: Iterable[Sequence[str]]) -> bool:
     """Return whether `candidates`, taken in order, yield three mutually usable distractors."""
     selected = [word_meanings]
     for candidate_meanings in candidates:

@@ -14,9 +14,7 @@ _NON_VERB_ENDING_PATTERN = re.compile(r"..(?:[^p]ly|[^e]ed|.ing)$|'")
 _POSSESSIVE_PLACEHOLDER_PATTERN = re.compile(r"\b(?:some)?one's\b")
 
 
-def generate_forms(
-    headword: str, part_of_speech: str | None, irregular_forms: Iterable[str] = ()
-) -> list[str]:
+def generate_forms(headword: str, part_of_speech: str | None, irregular_forms: Iterable[str] = ()) -> list[str]:
     """Return the distinct lower-case forms of `headword`, starting with the headword itself.
 
     Inflected forms are look-up forms joined by spaces, as `normalize_term` returns them. A

@@ -102,9 +102,7 @@ def _list_spelling_variants(part: str) -> list[str]:
 
 def _remove_accents(form: str) -> str:
     decomposed_form = unicodedata.normalize("NFKD", form)
-    return "".join(
-        character for character in decomposed_form if not unicodedata.combining(character)
-    )
+    return "".join(character for character in decomposed_form if not unicodedata.combining(character))
 
 
 def _list_content_words(term: str) -> list[str]:

@@ -34,7 +34,6 @@ class TokenizedText:
 
     def _contains_pair(self, verb: str, particle: str) -> bool:
         return any(
-            token == verb
-            and particle in self._tokens[index + 1 : index + MAXIMUM_OBJECT_TOKEN_COUNT + 2]
+            token == verb and particle in self._tokens[index + 1 : index + MAXIMUM_OBJECT_TOKEN_COUNT + 2]
             for index, token in enumerate(self._tokens)
         )

@@ -8,9 +8,7 @@ import re
 _SEPARATOR_PATTERN = re.compile(r"[\s\N{EM DASH}\N{EN DASH}]+")
 # Spans a string from its first letter or digit to its last.
 _ALPHANUMERIC_SPAN_PATTERN = re.compile(r"[^\W_](?:.*[^\W_])?")
-_CURLY_APOSTROPHES = str.maketrans(
-    "\N{LEFT SINGLE QUOTATION MARK}\N{RIGHT SINGLE QUOTATION MARK}", "''"
-)
+_CURLY_APOSTROPHES = str.maketrans("\N{LEFT SINGLE QUOTATION MARK}\N{RIGHT SINGLE QUOTATION MARK}", "''")
 
 
 def split_tokens(text: str) -> list[str]:
