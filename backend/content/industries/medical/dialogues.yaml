@@ -145,7 +145,7 @@
       text_en: "I understand. He manages most activities of daily living, but his fall risk is still high in the bathroom."
       text_ja: "そうですよね。日常生活動作はおおむねできていますが、浴室での転倒リスクはまだ高い状態です。"
     - speaker: Daughter
-      text_en: "We don't even have a handrail at home."
+      text_en: "We don't even have handrails at home."
       text_ja: "家には手すりもないんです。"
     - speaker: Nurse
       text_en: "Our physical therapist can visit the house with his care manager and suggest where to put them."
