@@ -36,7 +36,7 @@ def validate_content(
     content_directory: ContentDirectoryOption = CONTENT_DIRECTORY,
 ) -> None:
     """Check the content files against the writing standard."""
-    with _exit_on_file_error():
+    with exit_on_file_error():
         if industry_slug is None:
             problems = validate_catalogue(read_catalogue(content_directory))
         else:
@@ -57,7 +57,7 @@ def list_missing_lemmas(
     ] = False,
 ) -> None:
     """Print each word of the articles and dialogues that has no entry, with its frequency."""
-    with _exit_on_file_error():
+    with exit_on_file_error():
         catalogue = read_catalogue(content_directory)
     missing_words = find_missing_words(catalogue, include_capitalized=include_capitalized)
     for word, occurrence_count in sorted(missing_words.items()):
@@ -75,7 +75,7 @@ def _read_industry(content_directory: Path, slug: str) -> IndustryRecord:
 
 
 @contextmanager
-def _exit_on_file_error() -> Iterator[None]:
+def exit_on_file_error() -> Iterator[None]:
     try:
         yield
     except CatalogueFileError as error:

@@ -12,6 +12,8 @@ _WORD_SEPARATOR_PATTERN = re.compile(r"([ -])")
 _ACRONYM_ENDING_PATTERN = re.compile(r"[A-Z]{2}$")
 _NON_VERB_ENDING_PATTERN = re.compile(r"..(?:[^p]ly|[^e]ed|.ing)$|'")
 _POSSESSIVE_PLACEHOLDER_PATTERN = re.compile(r"\b(?:some)?one's\b")
+# Common words that look like the plural of an abbreviation: `its` is not a form of `IT`.
+_FALSE_PLURALS = frozenset({"as", "bus", "does", "gas", "has", "his", "is", "its", "plus", "this", "us", "was", "yes"})
 
 
 def generate_forms(headword: str, part_of_speech: str | None, irregular_forms: Iterable[str] = ()) -> list[str]:
@@ -24,10 +26,11 @@ def generate_forms(headword: str, part_of_speech: str | None, irregular_forms: I
     if not term:
         return [headword.lower()]
 
-    forms = [term, *_inflect_term(term, part_of_speech)]
-    if _ACRONYM_ENDING_PATTERN.search(headword):
-        # Acronyms take a plain `s`. Two-letter ones collide with common words: `ITs`, `HAs`.
-        forms = [term, term + "s"] if len(term) > 2 else [term]
+    is_acronym = part_of_speech != "verb" and _ACRONYM_ENDING_PATTERN.search(headword)
+    if is_acronym or part_of_speech == "abbreviation":
+        forms = [term] if term + "s" in _FALSE_PLURALS else [term, term + "s"]
+    else:
+        forms = [term, *_inflect_term(term, part_of_speech)]
     forms += [
         _POSSESSIVE_PLACEHOLDER_PATTERN.sub(determiner, form)
         for form in forms
@@ -39,9 +42,12 @@ def generate_forms(headword: str, part_of_speech: str | None, irregular_forms: I
 
 
 def _inflect_term(term: str, part_of_speech: str | None) -> list[str]:
+    # A single letter is not inflected: `a` must not match `as`.
+    if len(term) == 1:
+        return []
     is_single_word = not _WORD_SEPARATOR_PATTERN.search(term)
     match part_of_speech:
-        case "noun" | "number" | "abbreviation":
+        case "noun" | "number":
             return _inflect_noun(term)
         case "verb":
             return _inflect_verb(term)
@@ -58,11 +64,8 @@ def _inflect_term(term: str, part_of_speech: str | None) -> list[str]:
 def _inflect_noun(term: str) -> list[str]:
     """Pluralize the last word (`no-shows`) and the word before a preposition (`bills of sale`)."""
     words = _split_words(term)
-    # A single letter has no plural: `a` must not match `as`.
-    if len(term) == 1 or (" " in term and term.split()[-1] in FUNCTION_WORDS):
-        forms = []
-    else:
-        forms = _inflect_word_at(term, len(words) - 1, generate_plurals)
+    ends_with_function_word = " " in term and term.split()[-1] in FUNCTION_WORDS
+    forms = [] if ends_with_function_word else _inflect_word_at(term, len(words) - 1, generate_plurals)
     for index, word in enumerate(words[:-1]):
         if words[index + 1] in PREPOSITIONS and word not in FUNCTION_WORDS:
             return [*_inflect_word_at(term, index, generate_plurals), *forms]
