@@ -6,10 +6,9 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, all_, delete, func, literal, tuple_
+from sqlalchemy import Row, Uuid, any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import Session
-from sqlalchemy.sql.dml import ReturningInsert
 
 from genba.catalogue_files import DictionaryRecord
 from genba.catalogue_files.identifiers import derive_dictionary_entry_id
@@ -18,7 +17,20 @@ from genba.text.inflection import generate_forms
 
 BATCH_SIZE = 1000
 
-_UPDATED_COLUMN_NAMES = ("definitions_ja", "irregular_forms", "sort_order", "forms")
+_SEEDED_COLUMNS = (
+    DictionaryEntry.definitions_ja,
+    DictionaryEntry.irregular_forms,
+    DictionaryEntry.sort_order,
+    DictionaryEntry.forms,
+)
+_IS_UNEDITED = DictionaryEntry.edited_at.is_(None)
+_INSERT = insert(DictionaryEntry).values(updated_at=func.now())
+_UPSERT = _INSERT.on_conflict_do_update(
+    index_elements=[DictionaryEntry.id],
+    set_={column.key: _INSERT.excluded[column.key] for column in (*_SEEDED_COLUMNS, DictionaryEntry.updated_at)},
+    # Protects an edit that is committed after the stored rows were read.
+    where=_IS_UNEDITED,
+)
 
 
 @dataclass(frozen=True)
@@ -40,24 +52,34 @@ def seed_dictionary(
     Unchanged rows are not written. Of two entries with the same headword and part of speech, the first is kept.
     `report_progress` receives the row count of each batch. The caller commits.
     """
+    connection = session.connection()
+    stored_rows = connection.execute(
+        select(DictionaryEntry.id, DictionaryEntry.edited_at, *_SEEDED_COLUMNS).where(DictionaryEntry.source == source)
+    )
+    stored_row_by_id = {row.id: row for row in stored_rows}
     rows = _build_rows(entries, source)
-    upsert = _build_upsert()
+
     written_count = 0
     for start in range(0, len(rows), BATCH_SIZE):
         batch = rows[start : start + BATCH_SIZE]
-        written_count += len(session.connection().execute(upsert, batch).all())
+        changed_rows = [row for row in batch if _needs_write(row, stored_row_by_id.get(row["id"]))]
+        if changed_rows:
+            connection.execute(_UPSERT, changed_rows)
+        written_count += len(changed_rows)
         report_progress(len(batch))
 
-    removed_ids = session.connection().execute(
-        delete(DictionaryEntry)
-        .where(
-            DictionaryEntry.source == source,
-            DictionaryEntry.edited_at.is_(None),
-            DictionaryEntry.id != all_(literal([row["id"] for row in rows], ARRAY(Uuid))),
-        )
-        .returning(DictionaryEntry.id)
+    obsolete_ids = list(stored_row_by_id.keys() - {row["id"] for row in rows})
+    deletion = connection.execute(
+        delete(DictionaryEntry).where(DictionaryEntry.id == any_(literal(obsolete_ids, ARRAY(Uuid))), _IS_UNEDITED)
     )
-    return DictionarySeedResult(len(rows), written_count, removed_count=len(removed_ids.all()))
+    return DictionarySeedResult(entry_count=len(rows), written_count=written_count, removed_count=deletion.rowcount)
+
+
+def _needs_write(row: dict[str, Any], stored_row: Row[*tuple[Any, ...]] | None) -> bool:
+    if stored_row is None:
+        return True
+    is_changed = any(row[column.key] != getattr(stored_row, column.key) for column in _SEEDED_COLUMNS)
+    return is_changed and stored_row.edited_at is None
 
 
 def _build_rows(entries: Iterable[DictionaryRecord], source: DictionarySource) -> list[dict[str, Any]]:
@@ -79,14 +101,3 @@ def _build_rows(entries: Iterable[DictionaryRecord], source: DictionarySource) -
         }
         entry_count_by_headword[entry.headword] += 1
     return list(row_by_id.values())
-
-
-def _build_upsert() -> ReturningInsert[UUID]:
-    statement = insert(DictionaryEntry).values(updated_at=func.now())
-    new_values = {name: statement.excluded[name] for name in _UPDATED_COLUMN_NAMES}
-    stored_values = [DictionaryEntry.__table__.columns[name] for name in _UPDATED_COLUMN_NAMES]
-    return statement.on_conflict_do_update(
-        index_elements=[DictionaryEntry.id],
-        set_={**new_values, "updated_at": func.now()},
-        where=DictionaryEntry.edited_at.is_(None) & (tuple_(*stored_values) != tuple_(*new_values.values())),
-    ).returning(DictionaryEntry.id)
