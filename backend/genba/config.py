@@ -42,6 +42,10 @@ class AppStoreSettings(BaseModel):
     bundle_id: str
     app_apple_id: int
     product_ids: frozenset[str] = Field(min_length=1)
+    # An In-App Purchase key from App Store Connect, for the App Store Server API.
+    issuer_id: str
+    key_id: str
+    private_key_file: FilePath
 
 
 class GooglePlaySettings(BaseModel):

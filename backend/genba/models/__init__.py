@@ -16,6 +16,7 @@ from genba.models.catalogue import (
     Unit,
     Word,
 )
+from genba.models.dictionary import DictionaryEntry
 from genba.models.jobs import AppleRevocation, Job, OutboxMail, SpeechClip
 from genba.models.learning import (
     Bookmark,
@@ -42,6 +43,7 @@ __all__ = [
     "ContentType",
     "Dialogue",
     "DialogueLine",
+    "DictionaryEntry",
     "Editor",
     "Industry",
     "Job",

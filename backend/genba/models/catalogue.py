@@ -68,7 +68,10 @@ class Unit(ContentItem):
 
 class Word(ContentItem):
     __tablename__ = "words"
-    __table_args__ = (Index(None, "industry_id", "updated_at"), Index(None, "forms", postgresql_using="gin"))
+    __table_args__ = (
+        Index(None, "industry_id", "updated_at"),
+        Index(None, "forms", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+    )
 
     unit_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("units.id"), index=True)
     headword: Mapped[str]

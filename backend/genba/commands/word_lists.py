@@ -1,0 +1,5 @@
+"""Commands that import and export word lists."""
+
+import typer
+
+commands = typer.Typer()

@@ -1,0 +1,118 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from genba.clock import get_current_time
+from tests.support.catalogue import change_item, find_item, list_ids
+from tests.support.learners import get_invalid_fields
+
+
+def test_industries_lists_the_tree_with_counts(client, catalogue):
+    industries = client.get("/industries").json()["industries"]
+
+    hotels = find_item(industries, catalogue.hotels)
+    assert len(industries) == 3
+    assert hotels["parentId"] == str(catalogue.services.id)
+    assert (hotels["wordCount"], hotels["dialogueCount"], hotels["articleCount"]) == (2, 2, 1)
+
+
+def test_a_free_word_is_complete(learner, catalogue):
+    word = find_item(learner.get_content()["words"], catalogue.free_word)
+
+    assert (word["isLocked"], word["meaningsJa"], word["forms"]) == (False, ["空室"], ["vacancy", "vacancies"])
+    assert word["audioUrl"].startswith("/media/speech/")
+
+
+@pytest.mark.parametrize("params", [{}, {"since": "2020-01-01T00:00:00.000Z"}], ids=["download", "changes"])
+def test_a_free_learner_gets_no_paid_field_of_a_locked_word(learner, catalogue, params):
+    word = find_item(learner.get_content(**params)["words"], catalogue.paid_word)
+
+    assert (word["isLocked"], word["headword"], word["meaningsJa"]) == (True, "invoice", [])
+    assert [word[name] for name in ("exampleEn", "exampleJa", "audioUrl", "exampleAudioUrl")] == [None] * 4
+
+
+def test_a_free_learner_gets_no_lines_of_a_locked_dialogue(learner, catalogue):
+    dialogue = find_item(learner.get_content()["dialogues"], catalogue.paid_dialogue)
+
+    assert (dialogue["isLocked"], dialogue["lineCount"], dialogue["lines"]) == (True, 2, [])
+
+
+def test_articles_are_free(learner, catalogue):
+    [article] = learner.get_content()["articles"]
+
+    assert (article["body"], article["wordCount"]) == (catalogue.article.body, 4)
+
+
+def test_a_premium_learner_gets_everything(premium_learner, catalogue):
+    content = premium_learner.get_content()
+
+    assert content["isPremium"] is True
+    assert not any(item["isLocked"] for name in ("units", "words", "dialogues") for item in content[name])
+    assert find_item(content["words"], catalogue.paid_word)["meaningsJa"] == ["請求書"]
+
+
+def test_content_locks_when_premium_lapses(premium_learner, catalogue):
+    with time_machine.travel(get_current_time() + timedelta(days=31)):
+        content = premium_learner.get_content()
+
+    assert find_item(content["words"], catalogue.paid_word)["isLocked"] is True
+
+
+def test_a_premium_download_is_not_served_to_a_free_learner(learner, premium_learner, catalogue):
+    premium_learner.get_content(industryId=catalogue.hotels.id)
+
+    words = learner.get_content(industryId=catalogue.hotels.id)["words"]
+
+    assert find_item(words, catalogue.paid_word)["meaningsJa"] == []
+
+
+def test_a_repeated_download_reflects_an_edit(learner, catalogue, session_factory):
+    learner.get_content(industryId=catalogue.hotels.id)
+
+    change_item(session_factory, catalogue.free_word, meanings_ja=["空き部屋"])
+
+    words = learner.get_content(industryId=catalogue.hotels.id)["words"]
+    assert find_item(words, catalogue.free_word)["meaningsJa"] == ["空き部屋"]
+
+
+def test_industry_id_narrows_everything_except_industries(learner, catalogue):
+    content = learner.get_content(industryId=catalogue.dining.id)
+
+    assert [len(content[name]) for name in ("industries", "units", "words", "dialogues", "articles")] == [3, 0, 0, 0, 0]
+
+
+def test_an_unchanged_catalogue_answers_in_under_one_kilobyte(learner, catalogue):
+    since = learner.get_content()["nextSince"]
+
+    response = learner.get("/content", since=since)
+
+    assert response.json()["nextSince"] == since
+    assert len(response.content) < 1024
+
+
+def test_since_returns_only_the_changed_items(learner, catalogue, session_factory):
+    since = learner.get_content()["nextSince"]
+    change_item(session_factory, catalogue.free_word, meanings_ja=["空き部屋"])
+
+    content = learner.get_content(since=since)
+
+    assert list_ids(content["words"]) == [str(catalogue.free_word.id)]
+    assert content["industries"] == content["units"] == content["dialogues"] == content["articles"] == []
+
+
+def test_a_since_ahead_of_the_catalogue_returns_everything(learner, catalogue):
+    content = learner.get_content(since="2999-01-01T00:00:00.000Z")
+
+    assert (len(content["words"]), content["nextSince"]) == (2, learner.get_content()["nextSince"])
+
+
+def test_a_download_is_compressed(learner, catalogue):
+    assert learner.get("/content").headers["Content-Encoding"] == "gzip"
+
+
+@pytest.mark.parametrize("field", ["since", "industryId"])
+def test_an_invalid_parameter_is_named(learner, field):
+    response = learner.get("/content", **{field: "yesterday"})
+
+    assert (response.status_code, get_invalid_fields(response)) == (422, [field])
