@@ -11,7 +11,7 @@ from genba.admin.app import create_admin_app
 from genba.context import AppContext
 from genba.middleware.body_limit import BodyLimitMiddleware
 from genba.middleware.request_log import RequestLogMiddleware
-from genba.routes import auth, content, entitlements, health, legal, live, media, sync
+from genba.routes import auth, content, dictionary, entitlements, health, legal, live, media, sync
 from genba.routes.error_handlers import ERROR_RESPONSES, register_error_handlers
 from genba.services.live_hub import LiveHub
 
@@ -42,7 +42,7 @@ def create_api() -> FastAPI:
         lifespan=_run_live_hub,
     )
     register_error_handlers(app)
-    for module in (sync, content, media, auth, entitlements, live, legal, health):
+    for module in (sync, content, dictionary, media, auth, entitlements, live, legal, health):
         app.include_router(module.router)
     return app
 
