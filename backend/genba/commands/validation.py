@@ -18,6 +18,7 @@ from genba.catalogue_files.catalogue_rules import (
     validate_industry,
 )
 from genba.catalogue_files.reader import read_industry_content, read_industry_tree
+from genba.commands.environment import exit_with_error
 from genba.config import CONTENT_DIRECTORY
 
 commands = typer.Typer()
@@ -79,5 +80,4 @@ def exit_on_file_error() -> Iterator[None]:
     try:
         yield
     except CatalogueFileError as error:
-        typer.echo(error, err=True)
-        raise typer.Exit(code=1) from error
+        exit_with_error(str(error))

@@ -77,7 +77,7 @@ def test_adds_given_irregular_forms():
     assert "cacti" in generate_forms("cactus", "noun", ["Cacti"])
 
 
-@settings(derandomize=True, database=None, deadline=None, max_examples=300)
+@settings(max_examples=300)
 @given(st.text(alphabet="abesyIT -'/.1", max_size=12), st.sampled_from([None, *DICTIONARY_PARTS_OF_SPEECH]))
 def test_forms_are_distinct_and_start_with_the_headword(headword, part_of_speech):
     forms = generate_forms(headword, part_of_speech)

@@ -28,7 +28,7 @@ def test_token_count(case):
     assert count_tokens(case["text"]) == len(case["tokens"])
 
 
-@settings(derandomize=True, database=None, deadline=None)
+@settings(max_examples=200)
 @given(st.text())
 def test_normalization_is_idempotent(text):
     assert normalize_term(normalize_term(text)) == normalize_term(text)
