@@ -25,7 +25,7 @@
       text_ja: "わかりました。お迎えは2時ですよね。ミア、お昼ごはんとお話が終わったら来るからね。"
     - speaker: Teacher
       text_en: "Mia, shall we put your bag in your cubby and feed the goldfish?"
-      text_ja: "ミアちゃん、かばんを棚に入れて、金魚さんにごはんをあげようか。"
+      text_ja: "ミアちゃん、かばんをロッカーに入れて、金魚さんにごはんをあげようか。"
     - speaker: Father
       text_en: "Oh, she let go! Will you tell me how the day goes?"
       text_ja: "あ、手を離しました。今日の様子を教えていただけますか。"
@@ -43,7 +43,7 @@
       text_en: "It's eggs. His mouth gets itchy, and then he gets a rash. I'm nervous about school lunch."
       text_ja: "卵です。口がかゆくなって、それから発疹が出ます。給食が心配で。"
     - speaker: Teacher
-      text_en: "I understand. Our kitchen can make an egg-free meal once his doctor fills in this form."
+      text_en: "I understand. Our kitchen can make an egg-free meal once his doctor fills out this form."
       text_ja: "ご心配ですよね。主治医の先生にこの書類を記入していただければ、卵除去食をご用意できます。"
     - speaker: Mother
       text_en: "But I heard the children dish out the food themselves. What if they mix up the spoons?"
@@ -68,7 +68,8 @@
   scene: 休み時間に2年生がうんていから落ちました。担任が保護者に電話をかけます。
   lines:
     - speaker: Teacher
-      text_en: "Hello, this is Ms. Ono, Noah's teacher. He's awake and talking, but he had a fall at recess."
+      text_en: "Hello, this is Ms. Ono, Noah's teacher. He's awake and talking, but he fell at recess."
+      tts_text: "Hello, this is Miz Ono, Noah's teacher. He's awake and talking, but he fell at recess."
       text_ja: "もしもし、ノアさんの担任の小野です。意識ははっきりしていてお話もできますが、休み時間にけがをされまして。"
     - speaker: Father
       text_en: "Oh no. What happened?"
@@ -134,6 +135,7 @@
   lines:
     - speaker: Assistant
       text_en: "Haru had another tantrum this morning. That's the third one this week."
+      tts_text: "Hah roo had another tantrum this morning. That's the third one this week."
       text_ja: "はるくん、今朝もかんしゃくを起こしました。今週3回目です。"
     - speaker: Head Teacher
       text_en: "What was happening just before it started?"
