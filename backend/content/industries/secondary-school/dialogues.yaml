@@ -3,7 +3,7 @@
   scene: 職員室。短縮授業になったことを、英語科の教員がALTに急いで伝えます。
   lines:
     - speaker: Teacher
-      text_en: "Emma, sorry, have you seen the new timetable? Assembly ran long, so second period is only forty minutes."
+      text_en: "Emma, sorry, have you seen the new class schedule? Assembly ran long, so second period is only forty minutes."
       text_ja: "エマ先生、すみません、新しい時間割は見ましたか。全校集会が延びて、2時間目は40分しかないんです。"
     - speaker: Assistant
       text_en: "Oh, I hadn't heard. We'll run out of time, then. What should we cut from the lesson plan?"
@@ -127,7 +127,7 @@
   scene: 高校1年の秋。帰国生が、白紙の進路希望調査を持って担任を訪ねます。
   lines:
     - speaker: Student
-      text_en: "I couldn't fill in the form. I'm still undecided, and everyone else seems so sure."
+      text_en: "I couldn't fill out the form. I'm still undecided, and everyone else seems so sure."
       text_ja: "調査票が書けませんでした。まだ決められなくて。みんなは迷っていないみたいなのに。"
     - speaker: Teacher
       text_en: "Fewer of them are sure than you think. What's making it hard?"
