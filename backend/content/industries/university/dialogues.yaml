@@ -3,7 +3,7 @@
   scene: 履修登録の最終日。4年生の留学生が教務課の窓口に駆け込んできます。
   lines:
     - speaker: Student
-      text_en: "Excuse me, the website says I'm not on track to graduate. That can't be right, can it?"
+      text_en: "Sorry to bother you, but the website says I'm not on track to graduate. That can't be right, can it?"
       text_ja: "すみません、サイトに卒業の見込みが立たないと出るんです。何かの間違いですよね。"
     - speaker: Staff
       text_en: "Let's have a look. May I see your student ID? Ah, you're two credits short in your major."
@@ -39,7 +39,7 @@
   lines:
     - speaker: Professor
       text_en: "Thanks for coming to my office hours. Could you tell me how you wrote this part of your draft?"
-      text_ja: "来てくれてありがとう。下書きのこの部分をどう書いたか、教えてもらえますか。"
+      text_ja: "オフィスアワーに来てくれてありがとう。下書きのこの部分をどう書いたか、教えてもらえますか。"
     - speaker: Student
       text_en: "I used the assigned reading from week six. Is something wrong?"
       text_ja: "第6週の課題文献を使いました。何か問題がありますか。"
@@ -50,19 +50,19 @@
       text_en: "Oh. I changed a few words, and the book is in my list at the end. I thought that was enough."
       text_ja: "えっ。単語をいくつか変えましたし、最後の文献一覧にも載せたので、十分だと思っていました。"
     - speaker: Professor
-      text_en: "The reader has to see which ideas are yours. Either quote it or paraphrase it properly, and give the source both ways."
+      text_en: "The reader has to see which ideas are yours. Either quote it or paraphrase it properly, and give the source either way."
       text_ja: "どれがあなたの考えか、読み手にわかる必要があります。引用するか、きちんと言い換えるか。どちらの場合も出典を示します。"
     - speaker: Student
       text_en: "Actually, I don't completely agree with her. I just couldn't say it as well."
       text_ja: "実は、著者に全面的に賛成ではないんです。ただ、あれほどうまく書けなくて。"
     - speaker: Professor
       text_en: "Then elaborate on that. It's the part I want to read. The teaching assistant can help with the format."
-      text_ja: "では、そこを詳しく書いてください。私が読みたいのはそこです。書式は授業補助の院生が見てくれます。"
+      text_ja: "では、そこを詳しく書いてください。私が読みたいのはそこです。書式はTAが見てくれます。"
     - speaker: Student
       text_en: "I should check every page, then. I don't think I can finish by Friday."
       text_ja: "では全ページ見直さないと。金曜日には間に合いそうにありません。"
     - speaker: Professor
-      text_en: "I'll grant an extension until Monday. Read the academic integrity guide first, and bring me any questions."
+      text_en: "I'll grant an extension until Monday. Go through the academic integrity guide first, and bring me any questions."
       text_ja: "月曜日まで延長を認めます。まず学問上の誠実さについての手引きを読んで、疑問があれば聞きに来てください。"
 - slug: answering-reviewer-two
   title: 査読コメントへの対応
@@ -72,7 +72,7 @@
       text_en: "The decision came last night. Six pages of criticism. I think they hated the manuscript."
       text_ja: "昨夜、判定が届きました。批判が6ページも。原稿が気に入らなかったんだと思います。"
     - speaker: Supervisor
-      text_en: "I read it differently. They've asked us to revise and resubmit. That's much better than a desk rejection."
+      text_en: "I see it differently. They've asked us to revise and resubmit. That's much better than a desk rejection."
       text_ja: "私の読み方は違います。修正して再投稿を、と言われたんです。査読前の不採択よりずっといいですよ。"
     - speaker: Student
       text_en: "But the second reviewer wants us to replicate everything at three more temperatures."
@@ -146,7 +146,7 @@
       text_en: "Could you host our students in your August program instead? We have a waiting list for short stays."
       text_ja: "代わりに、8月のプログラムで受け入れていただけないでしょうか。短期なら順番待ちが出るほどです。"
     - speaker: Partner
-      text_en: "Possibly. We could count four summer students as one exchange slot. Would they get credit transfer?"
+      text_en: "Possibly. We could count four summer students as one exchange slot. Would credit transfer be possible?"
       text_ja: "可能かもしれません。夏期の学生4名を1枠と数える形なら。単位認定はされますか。"
     - speaker: Coordinator
       text_en: "I believe the program is equivalent to two credits here, but I'll need to confirm that at the faculty meeting."
@@ -158,5 +158,5 @@
       text_en: "By the twentieth. If it's approved, I'll send a revised draft the same day."
       text_ja: "20日までには。承認されましたら、その日のうちに修正案をお送りします。"
     - speaker: Partner
-      text_en: "Good. Then we can countersign in February, and it can take effect in April."
-      text_ja: "わかりました。それなら2月に連署して、4月に発効できますね。"
+      text_en: "Good. Then we'll sign in February, you can countersign, and it will take effect in April."
+      text_ja: "わかりました。では2月に本学が署名し、貴学に連署いただいて、4月に発効としましょう。"
