@@ -6,7 +6,7 @@
       text_en: "Hello. My son has started to fall behind in math. We've never used a cram school, so I don't know where to begin."
       text_ja: "こんにちは。息子が数学で遅れ始めていて。塾は初めてなので、何から始めればいいかわからないんです。"
     - speaker: Director
-      text_en: "You're very welcome here. Do you know what he tends to struggle with?"
+      text_en: "Thank you for coming in. Do you know what he tends to struggle with?"
       text_ja: "ようこそお越しくださいました。どのあたりでつまずいているか、おわかりですか。"
     - speaker: Mother
       text_en: "He can calculate, but he gets stuck on long questions in Japanese. And the entrance exam is next year."
@@ -43,13 +43,13 @@
       text_en: "Maybe. Let's go over number three. Take me through it step by step."
       text_ja: "そうかもね。3番を見てみよう。順を追って説明してみて。"
     - speaker: Student
-      text_en: "I wrote the equation, removed the brackets, and got seven."
+      text_en: "I wrote the equation, removed the parentheses, and got seven."
       text_ja: "方程式を立てて、かっこを外して、7になりました。"
     - speaker: Tutor
       text_en: "The first line is perfect. Now plug in seven. Do both sides match?"
       text_ja: "1行目は完璧。じゃあ7を代入してみて。両辺は同じになる？"
     - speaker: Student
-      text_en: "No. Wait, there's a minus before the brackets. Does that change the second number too?"
+      text_en: "No. Wait, there's a minus sign before the parentheses. Does that change the second number too?"
       text_ja: "ならない。あれ、かっこの前にマイナスがある。これって後ろの数も変わるんですか。"
     - speaker: Tutor
       text_en: "You're on the right track. Now look at the other five you missed."
@@ -114,10 +114,10 @@
       text_en: "But it says her chance of admission is only forty percent."
       text_ja: "でも、合格可能性は40%しかないと書いてあります。"
     - speaker: Advisor
-      text_en: "That's a real risk. On the other hand, she did the school's past paper under timed conditions and was only eight points below the cutoff score."
+      text_en: "That's a real risk. On the other hand, she did the school's past exam under timed conditions and was only eight points below the cutoff score."
       text_ja: "確かにリスクはあります。一方で、時間を計って解いた過去問では、合格最低点まであと8点でした。"
     - speaker: Mother
-      text_en: "Can she find eight points by February?"
+      text_en: "Can she gain eight points by February?"
       text_ja: "2月までに8点伸ばせますか。"
     - speaker: Advisor
       text_en: "I can't promise, but it's within reach. She lost twelve on ratio questions alone. What does she want to do?"
@@ -139,7 +139,7 @@
       text_en: "Still here? The study room closes in five minutes, and the Common Test is tomorrow."
       text_ja: "まだいたの？　自習室はあと5分で閉まるよ。明日は共通テストでしょう。"
     - speaker: Student
-      text_en: "Just one more past paper. I keep thinking I'll go blank, like last year."
+      text_en: "Just one more past exam. I keep thinking I'll go blank, like last year."
       text_ja: "過去問をあと1年分だけ。去年みたいに頭が真っ白になる気がして。"
     - speaker: Instructor
       text_en: "What happened last year, exactly?"
