@@ -123,7 +123,7 @@
       text_en: "A club that holds nine hundred, with the next night on hold. If the presale is strong, we add a second show."
       text_ja: "900人のライブハウスにして、翌日も仮押さえします。先行販売が好調なら、追加公演を出します。"
     - speaker: Agent
-      text_en: "They'd like a sold out room. Would you cover the backline and hotels?"
+      text_en: "They'd like a sold-out room. Would you cover the backline and hotels?"
       text_ja: "満員の会場ならメンバーも喜びます。楽器・アンプ類とホテルは負担してもらえますか。"
     - speaker: Promoter
       text_en: "Yes, for six people. Please note that our offer is before withholding tax."
@@ -132,7 +132,7 @@
       text_en: "Put that in writing, and I'll recommend it to management tonight."
       text_ja: "書面にしてください。今夜、マネジメントに勧めておきます。"
     - speaker: Promoter
-      text_en: "I will. Once they agree, send the rider and passport copies so we can start on each entertainer visa."
+      text_en: "I will. Once they agree, send the rider and passport copies so we can start on the entertainer visas."
       text_ja: "承知しました。合意が取れ次第、興行ビザの手続きに入りますので、ライダーとパスポートの写しをお送りください。"
 - slug: the-soloist-is-ill
   title: ソリストの急な降板
