@@ -55,8 +55,8 @@
       text_en: "Then the next sentence is misleading, too. It calls the bridge brand new in 1933."
       text_ja: "そうすると次の文も誤解を招きますね。1933年の時点で橋が真新しいと書いてあります。"
     - speaker: Proofreader
-      text_en: "Right. If we change it to ten years old, the line count stays the same, and the index isn't affected."
-      text_ja: "ええ。「築10年」に直せば行数は変わらず、索引にも影響しません。"
+      text_en: "Right. If we change it to 'ten years old,' the line count stays the same, and the index isn't affected."
+      text_ja: "ええ。「開通から10年」に直せば行数は変わらず、索引にも影響しません。"
     - speaker: Editor
       text_en: "Good. Mark up that page, and I'll call the author for approval."
       text_ja: "いいですね。そのページに赤字を入れてください。私は著者に電話して了承を取ります。"
@@ -126,10 +126,10 @@
       text_en: "It says, 'I never imagined that I would find you here.'"
       text_ja: "「ここであなたに会うとは想像もしなかった」です。"
     - speaker: Editor
-      text_en: "The original is much more abrupt. Could the translator tighten it to just two words, like 'Why you?'"
-      text_ja: "原文はもっと唐突な言い方です。「なんで、お前が」のように、2語くらいに詰めてもらえませんか。"
+      text_en: "The original is much more abrupt. Could the translator tighten it to just two words, like 'You? Here?'"
+      text_ja: "原文はもっと唐突な言い方です。「お前が、ここに？」のように、2語くらいに詰めてもらえませんか。"
     - speaker: Letterer
-      text_en: "That would fit without shrinking the typeface. And the big sound effect in the next panel?"
+      text_en: "That would fit without shrinking the text. And the big sound effect in the next panel?"
       text_ja: "それなら文字を小さくせずに収まります。次のコマの大きな描き文字はどうしますか。"
     - speaker: Editor
       text_en: "Keep the art and add a small translation beside it. I'll show both pages to the artist tomorrow."
