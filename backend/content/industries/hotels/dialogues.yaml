@@ -58,7 +58,7 @@
       text_en: "All right. Will my wake-up call still work?"
       text_ja: "わかりました。モーニングコールはそのまま掛かってきますか。"
     - speaker: Duty Manager
-      text_en: "Yes, I'll transfer it. We will also waive tonight's room charge. Please remember your valuables in the in-room safe."
+      text_en: "Yes, I'll transfer it. We will also waive tonight's room charge. Please don't forget any valuables in the in-room safe."
       text_ja: "はい、移しておきます。今夜の室料も頂戴いたしません。客室内金庫の貴重品をお忘れになりませんように。"
     - speaker: Guest
       text_en: "Thank you, I appreciate that. Give me five minutes."
@@ -69,7 +69,7 @@
   lines:
     - speaker: Cashier
       text_en: "Here is your folio, Mr. Singh. Could you look it over before we settle the account?"
-      text_ja: "シン様、こちらがご利用の勘定書でございます。ご精算の前にご確認いただけますか。"
+      text_ja: "シン様、こちらがご利用明細でございます。ご精算の前にご確認いただけますか。"
     - speaker: Guest
       text_en: "Hold on. What's this bar charge on Tuesday? I was out with clients all evening."
       text_ja: "ちょっと待って。この火曜日のバーの料金は何ですか。その晩はずっと取引先と外出していましたよ。"
