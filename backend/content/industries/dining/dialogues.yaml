@@ -69,7 +69,7 @@
       text_ja: "日本酒を試すべきだとは思うんですが、前に飲んだのは熱くて、すごくきつかったんです。"
     - speaker: Sommelier
       text_en: "Then I hope you'll give it a second chance. What do you usually drink?"
-      text_ja: "では、もう一度だけ機会をください。普段は何をお飲みになりますか。"
+      text_ja: "でしたら、ぜひもう一度お試しください。普段は何をお飲みになりますか。"
     - speaker: Guest
       text_en: "White wine, mostly. Something dry. Isn't sake as strong as vodka?"
       text_ja: "たいてい白ワインですね。辛口の。日本酒ってウォッカくらい強いんじゃないですか。"
@@ -100,7 +100,7 @@
       text_ja: "すみません。友人たちはもう食べ終わりそうなのに、私のメインがまだ来ないんですが。"
     - speaker: Manager
       text_en: "I'm very sorry. I've just checked the order ticket. There was a mix-up, and your steak was never started."
-      text_ja: "大変申し訳ございません。注文伝票を確認しましたところ、取り違えがあり、ステーキの調理に入っておりませんでした。"
+      text_ja: "大変申し訳ございません。注文伝票を確認しましたところ、手違いがあり、ステーキの調理に入っておりませんでした。"
     - speaker: Customer
       text_en: "We have to leave for a concert in twenty-five minutes."
       text_ja: "あと25分でコンサートに向かわないといけないんです。"
@@ -112,7 +112,7 @@
       text_ja: "8分なら大丈夫です。ミディアムレアで、ソースは別添えで。"
     - speaker: Manager
       text_en: "Coming right up, and it's on the house. Shall I bring the check now to save time?"
-      text_ja: "すぐにお持ちします。お代は頂戴いたしません。お時間の節約に、先にお会計をお持ちしましょうか。"
+      text_ja: "すぐにお持ちします。お代は頂戴いたしません。お急ぎかと存じますので、先にお会計をお持ちしましょうか。"
     - speaker: Customer
       text_en: "Yes, thanks. Can we split the bill three ways?"
       text_ja: "ええ、お願いします。3人で割り勘にできますか。"
