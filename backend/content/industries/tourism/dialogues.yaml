@@ -58,14 +58,14 @@
       text_en: "Understood. Those little silk bags are pretty. Are they souvenirs?"
       text_ja: "わかりました。あの小さな絹の袋、きれいですね。お土産ですか。"
     - speaker: Guide
-      text_en: "They're amulets, each for a different wish. Let's have a look. Watch your step on the stones."
+      text_en: "They're amulets, each for a different wish. Let's take a look. Watch your step on the stones."
       text_ja: "お守りです。それぞれ願い事が違うんですよ。見に行きましょう。石畳ですので足元にご注意ください。"
 - slug: one-person-missing
   title: 集合時間に一人足りない
   scene: バスの出発時刻。人数確認で一人足りず、添乗員がお客様の携帯に電話します。
   lines:
     - speaker: Tour Conductor
-      text_en: "Mr. Becker? It's Yumi, your tour conductor. I've just done a head count, and we're missing you. Are you all right?"
+      text_en: "Mr. Becker? It's Yumi, your tour conductor. I've just done a head count, and you're not on the bus. Are you all right?"
       text_ja: "ベッカー様ですか。添乗員のユミです。人数確認をしたところ、お姿が見えなくて。大丈夫ですか。"
     - speaker: Traveler
       text_en: "I'm so sorry. I got separated near the food stalls, and I'm in a parking lot, but our bus isn't here."
@@ -96,7 +96,7 @@
   scene: 台風が接近中。旅行会社の担当者が、明日離島へ渡る予定のお客様に連絡します。
   lines:
     - speaker: Agent
-      text_en: "Ms. Clark, I'm calling about tomorrow. The ferry will be suspended from noon, so we have to call off the island tour."
+      text_en: "Ms. Clark, I'm calling about tomorrow. Ferry service will be suspended from noon, so we have to call off the island tour."
       text_ja: "クラーク様、明日の件でお電話しました。フェリーが正午から運休になるため、島のツアーは中止せざるを得ません。"
     - speaker: Client
       text_en: "But it's sunny outside! Couldn't we take the early boat?"
@@ -120,7 +120,7 @@
       text_en: "All right, let's go tonight. Is there anything to do indoors?"
       text_ja: "わかりました、今夜移動します。屋内でできることは何かありますか。"
     - speaker: Agent
-      text_en: "I'm holding two places in a hands-on pottery class. You'll have the new itinerary within the hour."
+      text_en: "I'm holding two spots in a hands-on pottery class. You'll have the new itinerary within the hour."
       text_ja: "陶芸体験を2名様分押さえてございます。1時間以内に新しい旅程表をお送りします。"
 - slug: over-budget-in-april
   title: 桜の時期の見積もり交渉
