@@ -6,11 +6,11 @@
       text_en: "Excuse me, can I try on this jacket? I'm usually a medium."
       text_ja: "すみません、このジャケットを試着してもいいですか。普段はMサイズです。"
     - speaker: Sales Associate
-      text_en: "Of course. Our sizes run small, so take the large as well. The fitting room is just here."
+      text_en: "Of course. Our sizes run small, so take the large as well. The fitting room is right here."
       text_ja: "もちろんです。当店は作りが小さめですので、Lもお持ちください。試着室はこちらです。"
     - speaker: Customer
       text_en: "You were right. Even the large is a bit snug when I lift my arms."
-      text_ja: "本当ですね。Lでも、腕を上げると少しぴったりしすぎます。"
+      text_ja: "本当ですね。Lでも、腕を上げると少しきついです。"
     - speaker: Sales Associate
       text_en: "The sleeve length is a little short, too. I'd size up once more. Let me see if it's in stock."
       text_ja: "袖丈も少し短いですね。もう1つ上のサイズがよさそうです。在庫を確認いたします。"
@@ -56,7 +56,7 @@
       text_ja: "それは私どもの説明不足でした。通常、返品規定では未着用品か不良品のみが対象ですが、今回は特別に対応いたします。"
     - speaker: Customer
       text_en: "I appreciate that. What can you do?"
-      text_ja: "ありがたいです。どうしてもらえますか。"
+      text_ja: "ありがたいです。どのように対応してもらえますか。"
     - speaker: Store Manager
       text_en: "I can exchange it for a new one, or give you store credit for the full amount."
       text_ja: "新しいものと交換するか、全額分のお買い物券をお渡しできます。"
@@ -102,7 +102,7 @@
   scene: 海外の縫製工場とのオンライン会議。届いたブラウスのサンプルに問題が見つかりました。
   lines:
     - speaker: Production Manager
-      text_en: "We got the fit sample yesterday. The shape is good, but the sleeves are two centimeters longer than the tech pack."
+      text_en: "We got the fit sample yesterday. The shape is good, but the sleeves are two centimeters longer than the tech pack specifies."
       text_ja: "昨日、寸法確認用サンプルが届きました。形はよいのですが、袖が仕様書より2センチ長いです。"
     - speaker: Factory Contact
       text_en: "We added a little because the fabric may shrink in pressing. Is that outside your tolerance?"
