@@ -92,7 +92,7 @@
       text_en: "That helps. What about my skis?"
       text_ja: "助かります。預けたスキー板はどうなりますか。"
     - speaker: Agent
-      text_en: "Please collect them at baggage claim downstairs. Tomorrow they'll be checked through to Sydney."
+      text_en: "Please pick them up at baggage claim downstairs. Tomorrow they'll be checked through to Sydney."
       text_ja: "下の階の手荷物受取所でお受け取りください。明日は、シドニーまで通しでお預かりします。"
 - slug: the-bag-that-stayed-behind
   title: 手荷物が出てこない
