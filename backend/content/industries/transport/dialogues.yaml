@@ -59,9 +59,9 @@
       text_ja: "晴れていればご覧になれます。富士山側の窓側と通路側のお席です。"
     - speaker: Traveler
       text_en: "Perfect. Wait, why are there four tickets?"
-      text_ja: "完璧です。あれ、どうして4枚あるんですか。"
+      text_ja: "よかった。あれ、どうして4枚あるんですか。"
     - speaker: Ticket Agent
-      text_en: "You each have a basic fare ticket and one for the express surcharge. Insert both together, and remember to take them back."
+      text_en: "You each have a basic fare ticket and one for the express surcharge. Insert both together, and remember to take them as you go through."
       text_ja: "お一人につき乗車券と特急券が1枚ずつです。2枚重ねて投入し、忘れずにお取りください。"
 - slug: airport-line-suspended
   title: 空港行きが運転見合わせ
@@ -84,7 +84,7 @@
       text_ja: "ここで足止めということですか。"
     - speaker: Station Attendant
       text_en: "No, the road is still open. Take the local train from platform three to the last stop. A replacement bus runs from there."
-      text_ja: "いえ、道路は通行できます。3番ホームから普通列車で終点までお越しください。そこから代行バスが出ております。"
+      text_ja: "いえ、道路は通行できます。3番ホームから普通列車で終点までご乗車ください。そこから代行バスが出ております。"
     - speaker: Passenger
       text_en: "How long will that take? And what about the seat I paid for?"
       text_ja: "どのくらいかかりますか。それと、払った指定席の料金はどうなりますか。"
