@@ -1,16 +1,19 @@
-"""Commands that set up the database."""
+"""Commands that set up and administer the database."""
 
 from pathlib import Path
 from typing import Annotated
 
 import typer
 from pydantic import ValidationError
+from sqlalchemy import select
 
 from genba.catalogue_files import CatalogueFileError, read_catalogue
 from genba.commands.environment import exit_with_error, open_session
 from genba.config import CONTENT_DIRECTORY
+from genba.models import User
 from genba.schema_migration import check_migrations, upgrade_schema
 from genba.schemas.auth import SignupRequest
+from genba.services.account_deletion import delete_account
 from genba.services.catalogue_seed import seed_catalogue
 from genba.services.editors import save_editor
 
@@ -58,3 +61,20 @@ def create_editor(
     with open_session() as session:
         save_editor(session, credentials.email, credentials.password)
     typer.echo(f"Editor {credentials.email} can sign in at /admin.")
+
+
+@commands.command("delete-account")
+def delete_learner_account(email: str) -> None:
+    """Delete a learner's account at their written request. It asks once for each account with the address."""
+    with open_session() as session:
+        users = session.scalars(select(User).where(User.email == email.strip().lower())).all()
+        if not users:
+            exit_with_error(f"No account has the e-mail address {email}.")
+        confirmed_users = [user for user in users if typer.confirm(f"Delete {_describe_account(user)}?")]
+        for user in confirmed_users:
+            delete_account(session, user.id)
+    typer.echo(f"Accounts deleted: {len(confirmed_users)}")
+
+
+def _describe_account(user: User) -> str:
+    return f"the {'Apple' if user.apple_subject else 'password'} account created on {user.created_at:%Y-%m-%d}"

@@ -28,6 +28,7 @@ class AuthenticationMessage(ApiModel):
 @router.websocket("/live")
 async def stream_live_events(websocket: WebSocket, context: Context) -> None:
     await websocket.accept()
+    # The client can also disconnect while the socket is being closed.
     with suppress(WebSocketDisconnect):
         try:
             await _serve_socket(websocket, context)
