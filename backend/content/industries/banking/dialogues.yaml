@@ -25,8 +25,8 @@
       text_en: "Done. Can I withdraw money right away?"
       text_ja: "書けました。すぐにお金を引き出せますか。"
     - speaker: Teller
-      text_en: "You'll need your cash card for the machines. It will reach your home in about seven business days."
-      text_ja: "機械でのお引き出しにはキャッシュカードが必要です。7営業日ほどでご自宅に届きます。"
+      text_en: "You'll need your bank card for that. It will arrive in the mail in about seven business days."
+      text_ja: "お引き出しにはキャッシュカードが必要です。7営業日ほどでご自宅に届きます。"
     - speaker: Customer
       text_en: "Oh, that's after Friday. What should I tell my company?"
       text_ja: "それだと金曜日を過ぎますね。会社には何と伝えればいいでしょう。"
@@ -41,7 +41,7 @@
       text_en: "We sent a remittance to our supplier in Thailand on Monday, and they say it hasn't arrived."
       text_ja: "月曜日にタイの仕入先へ送金したのですが、まだ届いていないと言われました。"
     - speaker: Banker
-      text_en: "I'm sorry for the worry. We can trace a payment from here. Do you have the reference number?"
+      text_en: "I'm sorry to hear that. We can trace the payment for you. Do you have the reference number?"
       text_ja: "ご心配をおかけしております。こちらで送金状況をお調べできます。照会番号はお分かりですか。"
     - speaker: Client
       text_en: "It ends in four, seven, two, nine. Did I get the SWIFT code wrong?"
@@ -58,7 +58,7 @@
       text_ja: "ドル建ての送金は通常そちらで決済され、各銀行がリストとの照合を行います。内容が「部品」のみでしたので、詳細を求められています。"
     - speaker: Client
       text_en: "They're bicycle pedals. The supplier won't ship until they're paid, so this is urgent."
-      text_ja: "自転車のペダルです。入金しないと出荷してもらえないので、急いでいるんです。"
+      text_ja: "自転車のペダルです。着金しないと出荷してもらえないので、急いでいるんです。"
     - speaker: Banker
       text_en: "If you email the invoice before our three o'clock cutoff time, we'll reply today. Once it's released, the payee is normally credited within two days."
       text_ja: "3時の受付締切までにインボイスをメールでいただければ、本日中に回答いたします。保留が解除されれば、通常2日以内に受取人様へ入金されます。"
@@ -151,7 +151,7 @@
       text_ja: "各行からは何を求められるでしょうか。"
     - speaker: Banker
       text_en: "A credible turnaround plan and a monthly cash flow forecast. Some may ask to widen the spread by twenty basis points or so."
-      text_ja: "説得力のある経営改善計画と、月次の資金繰り表です。上乗せ金利を0.2%ほど引き上げるよう求める銀行もあるかもしれません。"
+      text_ja: "説得力のある経営改善計画と、月次の資金繰り表です。スプレッドを0.2%ほど引き上げるよう求める銀行もあるかもしれません。"
     - speaker: Finance Director
       text_en: "We could accept that for a year. Can we still draw down the rest of the credit line?"
       text_ja: "1年間であれば受け入れられます。融資枠の残りは引き続き借り入れできますか。"
