@@ -136,17 +136,17 @@
   scene: 来日した再保険会社の担当者と、台風の翌年の再保険特約について話し合います。
   lines:
     - speaker: Reinsurer
-      text_en: "I'll be frank. After last autumn's typhoon, we can't renew the treaty on the same terms."
+      text_en: "I'll be frank. After last fall's typhoon, we can't renew the treaty on the same terms."
       text_ja: "率直に申し上げます。昨秋の台風を踏まえると、同じ条件で特約を更改することはできません。"
     - speaker: Reinsurance Manager
       text_en: "We expected the market to harden. Is your concern the price or the structure?"
-      text_ja: "料率の上昇は想定していました。ご懸念は価格ですか、それともスキームですか。"
+      text_ja: "市場のハード化は想定していました。ご懸念は価格ですか、それともスキームですか。"
     - speaker: Reinsurer
       text_en: "The structure. The bottom layer of your excess of loss program gets hit too often. We'd like your retention doubled."
       text_ja: "スキームです。超過損害額再保険の最下層が頻繁に発動しています。保有額を倍にしていただきたいのです。"
     - speaker: Reinsurance Manager
       text_en: "That could add four points to our combined ratio in a bad year. Have you seen our latest exposure data?"
-      text_ja: "それでは災害の多い年に合算比率が4ポイント悪化しかねません。最新のリスク量のデータはご覧になりましたか。"
+      text_ja: "それでは災害の多い年にコンバインド・レシオが4ポイント悪化しかねません。最新のエクスポージャーのデータはご覧になりましたか。"
     - speaker: Reinsurer
       text_en: "We ran the June file through our catastrophe model. Has much changed?"
       text_ja: "6月のデータを当社の自然災害リスクモデルにかけました。大きな変化があったのですか。"
