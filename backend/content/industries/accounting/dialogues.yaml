@@ -46,7 +46,7 @@
       text_en: "I'd rather not carry forward something like that. Any idea what it is?"
       text_ja: "そういうものは繰り越したくないですね。心当たりはありますか。"
     - speaker: Accountant
-      text_en: "It matches an overdue invoice on the aging report, but the sender's name is different. Sales is checking whether they've changed their name."
+      text_en: "It matches an overdue invoice on the aging report, but the sender's name is different. Sales is checking whether the customer has changed its name."
       text_ja: "年齢調べ表にある期日超過の請求と金額は一致しますが、振込名義が違うんです。社名変更がなかったか営業が確認中です。"
     - speaker: Controller
       text_en: "Good. Also, freight looks really low. That's a big favorable variance for such a busy month."
@@ -154,5 +154,5 @@
       text_en: "Fair enough. You'll have a corrected version when you get in tomorrow."
       text_ja: "ごもっともです。明日そちらが出社されるまでに修正版を送っておきます。"
     - speaker: Group Accountant
-      text_en: "That's a big help. From next quarter, let's reconcile a week before the close."
+      text_en: "That's a big help. From next quarter, let's reconcile a week before we close the books."
       text_ja: "助かります。次の四半期からは、締めの1週間前に残高を照合しましょう。"
