@@ -103,7 +103,7 @@
   lines:
     - speaker: Consultant
       text_en: "I'm sorry to call so late. We've found a red flag in the due diligence."
-      text_ja: "夜分に申し訳ございません。買収前の調査で、重大な懸念材料が見つかりました。"
+      text_ja: "夜分に申し訳ございません。デューデリジェンスで、重大な懸念材料が見つかりました。"
     - speaker: Investor
       text_en: "Go ahead. I'd rather hear it now than after we bid."
       text_ja: "どうぞ。入札の後に聞くより、今のほうがいい。"
@@ -121,13 +121,13 @@
       text_ja: "こちらの基本シナリオでは、その顧客は伸びる想定でしたね。最悪でどのくらいですか。"
     - speaker: Consultant
       text_en: "In our sensitivity analysis, losing them takes fifteen percent off the top line and nearly a third off profit. No synergy makes up for that."
-      text_ja: "感応度分析では、失注すると売上高が15%、利益は3分の1近く減ります。どの相乗効果でも埋められません。"
+      text_ja: "感応度分析では、この顧客を失うと売上高が15%、利益は3分の1近く減ります。どんなシナジーでも埋められません。"
     - speaker: Investor
       text_en: "Are you telling me to walk away?"
       text_ja: "降りろということですか。"
     - speaker: Consultant
-      text_en: "Not yet. I'd ask the seller for a call with that customer. If they refuse, the valuation should assume the business is lost."
-      text_ja: "まだそこまでは申しません。売り手に、その顧客との面談を求めましょう。断られた場合は、失注を前提に企業価値を評価すべきです。"
+      text_en: "Not yet. I'd ask the seller for a call with that customer. If they refuse, the valuation should assume that customer is lost."
+      text_ja: "まだそこまでは申しません。売り手に、その顧客との面談を求めましょう。断られた場合は、その顧客を失う前提で企業価値を評価すべきです。"
     - speaker: Investor
       text_en: "I'll ask first thing tomorrow. Send me a one-pager with both cases."
       text_ja: "明日の朝一番で依頼します。両方のケースを1枚にまとめて送ってください。"
