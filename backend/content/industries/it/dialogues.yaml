@@ -12,8 +12,8 @@
       text_en: "Thanks for saying so early. What does the ticket say?"
       text_ja: "早めに言ってくれてありがとう。チケットには何と書いてありますか。"
     - speaker: Engineer
-      text_en: "Coupons are rejected on their first day, but only in the morning. I tried all yesterday afternoon, and they worked fine."
-      text_ja: "クーポンが開始日の午前中だけ使えないそうです。昨日の午後ずっと試しましたが、問題なく動きました。"
+      text_en: "Coupons are rejected on their first day, but only early in the morning. I tried all yesterday afternoon, and they worked fine."
+      text_ja: "クーポンが開始日の早朝だけ使えないそうです。昨日の午後ずっと試しましたが、問題なく動きました。"
     - speaker: Team Lead
       text_en: "Sounds like a time zone edge case. Before nine in Tokyo, it's still the day before on the server."
       text_ja: "タイムゾーン絡みのケースのようですね。東京の9時前は、サーバー上ではまだ前日ですから。"
@@ -50,7 +50,7 @@
       text_ja: "いいですね。ついでに、決済クラス全体をリファクタリングしてもらえますか。"
     - speaker: Author
       text_en: "I'd rather do that separately. The test coverage is low, and I don't want to risk a regression right before the code freeze."
-      text_ja: "それは別にしたいです。テストの網羅率が低いので、凍結の直前にデグレの危険は冒したくありません。"
+      text_ja: "それは別にしたいです。カバレッジが低いので、コードフリーズの直前にデグレの危険は冒したくありません。"
     - speaker: Reviewer
       text_en: "Fair point. Just put it in the backlog so it doesn't get lost. My other comments are only nitpicks."
       text_ja: "もっともですね。忘れないようバックログに入れておいてください。ほかのコメントは細かい指摘だけです。"
@@ -100,7 +100,7 @@
   lines:
     - speaker: Incident Lead
       text_en: "I just saw the alert. You're on call, right? What do we know?"
-      text_ja: "今、警報を見ました。当番はあなたですね。何が分かっていますか。"
+      text_ja: "今、アラートを見ました。今夜のオンコール担当ですよね。何が分かっていますか。"
     - speaker: Engineer
       text_en: "There's been a spike in checkout errors since nine. It's not a full outage, but about a third of requests time out."
       text_ja: "9時から購入手続きのエラーが急増しています。全面停止ではありませんが、リクエストの約3分の1がタイムアウトしています。"
@@ -115,10 +115,10 @@
       text_ja: "切り戻せますか。"
     - speaker: Engineer
       text_en: "That takes twenty minutes, but it's behind a feature flag. Or I could try adding an index."
-      text_ja: "切り戻しは20分かかりますが、機能の切替設定で無効にできます。インデックスを追加してみる手もあります。"
+      text_ja: "切り戻しは20分かかりますが、機能フラグで無効にできます。インデックスを追加してみる手もあります。"
     - speaker: Incident Lead
       text_en: "Let's mitigate first. Turn off the flag, and we'll test the index on staging tomorrow."
-      text_ja: "まず影響を抑えましょう。設定を無効にしてください。インデックスは明日、検証環境で試します。"
+      text_ja: "まず影響を抑えましょう。フラグをオフにしてください。インデックスは明日、検証環境で試します。"
     - speaker: Engineer
       text_en: "It's off. Latency is dropping. Okay, orders are going through again."
       text_ja: "無効にしました。遅延が下がっています。はい、注文がまた通るようになりました。"
@@ -127,7 +127,7 @@
       text_ja: "よくやってくれました。サポートには私から復旧を伝えます。30分ほど監視してもらえますか。"
     - speaker: Engineer
       text_en: "Sure. I'll write up the timeline for the postmortem while I watch."
-      text_ja: "はい。監視しながら、事後検証用に時系列をまとめておきます。"
+      text_ja: "はい。監視しながら、ポストモーテム用に時系列をまとめておきます。"
 - slug: a-key-in-the-repository
   title: 認証情報を誤って公開したら
   scene: 公開リポジトリに鍵を含めてしまった開発者が、セキュリティ担当者に連絡します。
@@ -146,18 +146,18 @@
       text_ja: "履歴に残るので、それでは不十分です。鍵は侵害されたものとして扱う必要があります。今すぐ失効させます。"
     - speaker: Developer
       text_en: "Go ahead. Only one batch job on staging uses it, and that doesn't run until midnight."
-      text_ja: "お願いします。使っているのは検証環境の一括処理1本だけで、深夜0時までは動きません。"
+      text_ja: "お願いします。使っているのは検証環境のバッチ1本だけで、深夜0時までは動きません。"
     - speaker: Security Engineer
-      text_en: "Done. It could only read test images, so least privilege saved us there. The audit log shows no outside access so far."
-      text_ja: "失効させました。テスト画像の読み取りしかできない鍵で、最小権限の原則に救われましたね。監査ログにも、今のところ外部からのアクセスはありません。"
+      text_en: "Done. It only had access to test images, so least privilege saved us there. The audit log shows no outside access so far."
+      text_ja: "失効させました。テスト画像にしかアクセスできない鍵で、最小権限の原則に救われましたね。監査ログにも、今のところ外部からのアクセスはありません。"
     - speaker: Developer
       text_en: "So it's not a data breach?"
       text_ja: "では、情報漏えいにはなっていないんですね。"
     - speaker: Security Engineer
-      text_en: "It doesn't look like one, but logs can lag, so I'll check again in an hour. We'll still record it as an incident."
+      text_en: "It doesn't look like one, but logs can lag, so I'll check again in an hour. We'll still log it as an incident."
       text_ja: "そう見えますが、ログは遅れて届くこともあるので1時間後に再確認します。インシデントとしての記録は残します。"
     - speaker: Developer
-      text_en: "Understood. I'll read the new key from an environment variable. Can we also block this automatically?"
+      text_en: "Understood. I'll load the new key from an environment variable. Can we also block this automatically?"
       text_ja: "分かりました。新しい鍵は環境変数から読むようにします。自動で防ぐこともできますか。"
     - speaker: Security Engineer
       text_en: "Yes, let's scan for secrets before every push. That's a much better preventive measure than asking people to be careful."
