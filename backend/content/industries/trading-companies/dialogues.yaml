@@ -26,7 +26,7 @@
       text_ja: "60トンなら可能です。支払条件も相談できますか。"
     - speaker: Trader
       text_en: "Not at this price, I'm afraid. But I can make it a firm offer, valid until noon tomorrow."
-      text_ja: "あいにく、この価格では難しいです。ただ、明日の正午まで有効な確定オファーとしてお出しできます。"
+      text_ja: "あいにく、この価格では難しいです。ただ、明日の正午まで有効なファームオファーとしてお出しできます。"
     - speaker: Buyer
       text_en: "Fair enough. Put it in writing, and you'll have our purchase order in the morning."
       text_ja: "いいでしょう。書面で頂ければ、明朝には注文書をお送りします。"
@@ -53,8 +53,8 @@
       text_en: "The bank charges me every time I amend it."
       text_ja: "変更するたびに銀行に手数料を取られるんですよ。"
     - speaker: Trader
-      text_en: "Then let's fix everything at once. Move the last shipment date to June 30, and give us three more weeks to present documents."
-      text_ja: "では一度で済ませましょう。船積期限を6月30日とし、書類の呈示にさらに3週間を頂けますか。"
+      text_en: "Then let's fix everything at once. Allow partial shipment, make June 30 the latest shipment date, and have it expire three weeks later so we can present documents."
+      text_ja: "では一度で済ませましょう。分割船積みを可とし、船積期限を6月30日、有効期限は書類を呈示できるようその3週間後にしていただけますか。"
     - speaker: Importer
       text_en: "All right. Send me the exact wording. Can you still load the first lot on Friday?"
       text_ja: "分かりました。正確な文言を送ってください。1ロット目は金曜日に積めますか。"
@@ -81,7 +81,7 @@
       text_en: "Yes, the last one. We have to lodge a claim by Friday, but we'd like to resolve this amicably."
       text_ja: "はい、最後のロットです。金曜日までにクレームを提起しなければなりませんが、円満に解決したいと考えています。"
     - speaker: Exporter
-      text_en: "So would I. Shipping it back would cost a fortune. Can they still use it?"
+      text_en: "So would we. Shipping it back would cost a fortune. Can they still use it?"
       text_ja: "こちらも同じです。積み戻しには大金がかかります。まだ使えそうですか。"
     - speaker: Trader
       text_en: "They'll take delivery if it's dried right away and passes a mold test. That will cost four thousand dollars."
@@ -91,7 +91,7 @@
       text_ja: "次回の船積み分と相殺できませんか。新穀が入るまで資金に余裕がなくて。"
     - speaker: Trader
       text_en: "That's fine. Please send a credit note today, and let's test every lot before loading from now on."
-      text_ja: "結構です。本日中に減額通知書をお送りください。今後は船積み前に全ロットを検査しましょう。"
+      text_ja: "結構です。本日中にクレジットノートをお送りください。今後は船積み前に全ロットを検査しましょう。"
 - slug: unnamed-end-user
   title: 需要家を明かさない注文
   scene: 機械部の担当者が、初めての取引先から急ぎの出荷を求められています。
@@ -140,7 +140,7 @@
       text_en: "I don't want to call Tokyo every time I buy a truck."
       text_ja: "トラックを買うたびに東京へ電話するのはごめんですよ。"
     - speaker: Expatriate
-      text_en: "Neither do I. It would only cover large loans, new shares and changes to the dividend."
+      text_en: "I wouldn't want that either. It would only cover large loans, new shares and changes to the dividend."
       text_ja: "私も同感です。対象は多額の借入、新株の発行、配当の変更に限ります。"
     - speaker: Owner
       text_en: "And what do you bring besides money? A bank could lend me that."
@@ -153,7 +153,7 @@
       text_ja: "それなら話は別です。来月調印できますか。"
     - speaker: Expatriate
       text_en: "We can sign a memorandum of understanding. The final contract is subject to due diligence and internal approval."
-      text_ja: "覚書でしたら可能です。最終契約は詳細調査と社内決裁が条件となります。"
+      text_ja: "覚書でしたら可能です。最終契約はデューデリジェンスと社内決裁が条件となります。"
     - speaker: Owner
       text_en: "Then send your accountants. We'll have the books ready."
       text_ja: "では会計士をよこしてください。帳簿を用意しておきます。"
