@@ -5,6 +5,7 @@
     - speaker: Forwarder
       text_en: "Ms. Clark, I'm calling about your shipment from Nagoya. I'm afraid the carrier has rolled over your container."
       text_ja: "クラーク様、名古屋発のお荷物の件でお電話しました。申し訳ございませんが、船会社がコンテナを次の船に繰り越しました。"
+      tts_text: "Miz Clark, I'm calling about your shipment from Nagoya. I'm afraid the carrier has rolled over your container."
     - speaker: Customer
       text_en: "Oh, no. Did the shipper miss the cutoff?"
       text_ja: "困りましたね。荷送人が搬入締切に遅れたんですか。"
@@ -22,7 +23,7 @@
       text_en: "That's too late for the pumps. We're installing two on the twentieth. Can you expedite just those?"
       text_ja: "ポンプはそれでは間に合いません。20日に2台据え付けるんです。その分だけ急げませんか。"
     - speaker: Forwarder
-      text_en: "I checked with the factory. They have two more in stock, and we can pick up tomorrow and fly them."
+      text_en: "I checked with the factory. They have two more in stock, and we can pick up both tomorrow and send them by air."
       text_ja: "工場に確認しましたところ、在庫が2台ございます。明日集荷して航空便でお送りできます。"
     - speaker: Customer
       text_en: "Good. We can keep the other two as spares. How much will it cost?"
@@ -47,13 +48,13 @@
       text_en: "We tallied them twice. Number seven is missing, and there's a crushed carton on number three."
       text_ja: "2回検数しました。7番がなく、3番にはつぶれた段ボールが1箱あります。"
     - speaker: Driver
-      text_en: "Let me message my dispatcher. Okay, she says it's still on our loading dock in Atsugi."
-      text_ja: "配車担当に連絡してみます。ああ、厚木のうちのバースに残っているそうです。"
+      text_en: "Let me message my dispatcher. Okay, she says it's still on our loading dock in Yokohama."
+      text_ja: "配車担当に連絡してみます。ああ、横浜のうちのバースに残っているそうです。"
     - speaker: Receiver
       text_en: "We need it today. That item will be out of stock by this evening."
       text_ja: "今日中に必要なんです。その商品は夕方には欠品してしまいます。"
     - speaker: Driver
-      text_en: "Another truck is coming this way at two. He can drop off the last one."
+      text_en: "Another truck is coming this way at two. It can drop off the last one."
       text_ja: "2時に別のトラックがこちら方面に来ます。残りの1枚はその便で届けられます。"
     - speaker: Receiver
       text_en: "That works. I'll write the shortage and the damage on the proof of delivery. Could you sign next to my note?"
@@ -70,7 +71,7 @@
   lines:
     - speaker: Broker
       text_en: "Your commercial invoice just says machine parts. I can't classify the goods from that."
-      text_ja: "御社の商業送り状には「機械部品」としかなく、これでは品目分類ができません。"
+      text_ja: "御社のインボイスには「機械部品」としかなく、これでは品目分類ができません。"
     - speaker: Exporter
       text_en: "That's what we always write. What else do you need?"
       text_ja: "いつもそう書いているのですが。ほかに何が必要ですか。"
@@ -140,8 +141,8 @@
       text_en: "They've always waited. What's changed?"
       text_ja: "待機は前からですよね。何が変わったんですか。"
     - speaker: Account Manager
-      text_en: "The limits on hours of service are tighter. One driver can no longer wait, load by hand and reach Okayama."
-      text_ja: "労働時間規制が厳しくなりました。待機と手積みの後に1人で岡山まで走ることはもうできません。"
+      text_en: "The limits on hours of service are tighter. One driver can no longer wait, load by hand and reach Hiroshima."
+      text_ja: "労働時間規制が厳しくなりました。待機と手積みの後に1人で広島まで走ることはもうできません。"
     - speaker: Client
       text_en: "What could we do on our side to bring the number down?"
       text_ja: "値上げ幅を抑えるために、こちらでできることはありますか。"
