@@ -5,6 +5,7 @@
     - speaker: Operator
       text_en: "Ms. Kondo, could you look at this? I can feel a burr on the edge, so I stopped the machine."
       text_ja: "近藤さん、これを見てもらえますか。縁にバリがあるので、機械を止めました。"
+      tts_text: "Miz Kondo, could you look at this? I can feel a burr on the edge, so I stopped the machine."
     - speaker: Line Leader
       text_en: "Good call. Yes, that's worse than the limit sample. When did it start?"
       text_ja: "いい判断です。確かに限度見本より悪いですね。いつからですか。"
@@ -46,8 +47,8 @@
       text_en: "How do you know the other lots are good?"
       text_ja: "ほかのロットは大丈夫だと、なぜ言えるのですか。"
     - speaker: Quality Engineer
-      text_en: "We have a photo of every other valve. That night there was a change point. The camera broke down, and we switched to visual inspection."
-      text_ja: "ほかのバルブはすべて画像が残っております。その夜は変化点があり、カメラの故障で目視の外観検査に切り替えていました。"
+      text_en: "We have photos of every valve in those lots. We had one change point that night: the camera broke down, and we switched to visual inspection."
+      text_ja: "ほかのロットは全数の画像が残っております。その夜は変化点があり、カメラの故障で目視の外観検査に切り替えていました。"
     - speaker: Customer
       text_en: "All right. What's your containment?"
       text_ja: "なるほど。暫定処置はどうしますか。"
@@ -126,8 +127,8 @@
       text_en: "I wouldn't. If it seizes, you'll need a complete overhaul, and that takes a month."
       text_ja: "お勧めしません。焼き付いたら全面的な分解整備が必要になり、1か月かかります。"
     - speaker: Technician
-      text_en: "Then we'll move the rush order to another machine and catch up on Saturday. Can you send someone to fit it?"
-      text_ja: "では特急注文は別の機械に回して、土曜日に挽回します。交換の方を派遣していただけますか。"
+      text_en: "Then we'll move the rush order to another machine and catch up on Saturday. Can you send someone to install it?"
+      text_ja: "では特急注文は別の機械に回して、土曜日に挽回します。交換作業の担当者を派遣していただけますか。"
     - speaker: Service Engineer
       text_en: "Yes. Our engineer from Nagoya will be there on Thursday morning."
       text_ja: "はい。名古屋の技術者が木曜日の朝に伺います。"
@@ -154,10 +155,10 @@
       text_en: "With a bigger batch size and two Saturdays, we could do it. But the raw material has a three-week lead time."
       text_ja: "1回の生産数量を増やし、土曜日に2回出勤すれば可能です。ただ、原材料の手配に3週間かかります。"
     - speaker: Buyer
-      text_en: "Our plant in Johor uses the same resin. I'll have them send you two tons, and we'll cover the overtime."
-      text_ja: "当社のジョホール工場が同じ樹脂を使っています。2トン送らせますし、残業代も当社で負担します。"
+      text_en: "Our plant in Penang uses the same resin. I'll have them send you two tons, and we'll cover the overtime."
+      text_ja: "当社のペナン工場が同じ樹脂を使っています。2トン送らせますし、残業代も当社で負担します。"
     - speaker: Supplier
-      text_en: "Then we can ramp up from Monday. I'll need a revised purchase order first."
+      text_en: "Then we can ramp up starting Monday. I'll need a revised purchase order first."
       text_ja: "それなら月曜日から増産できます。先に訂正した注文書をお願いします。"
     - speaker: Buyer
       text_en: "You'll have it today. Please send me the new production schedule when it's ready."
