@@ -41,7 +41,7 @@
       text_ja: "おっしゃるとおり、仕様書では40ミリです。配管工があのスリーブを入れたときに、スペーサーがずれたようです。"
     - speaker: Inspector
       text_en: "Then I can't sign. This is a hold point, as you know."
-      text_ja: "それでは署名できません。ご存じのとおり、ここは検査待ちの停止点です。"
+      text_ja: "それでは署名できません。ご存じのとおり、ここはホールドポイントです。"
     - speaker: Site Engineer
       text_en: "Of course. We plan to pour at eight tomorrow. If we rectify it this afternoon, could you come back?"
       text_ja: "承知しています。明日8時に打設の予定です。午後のうちに是正すれば、再度お越しいただけますか。"
@@ -58,8 +58,8 @@
       text_en: "The ready-mix concrete will arrive every fifteen minutes, and we have a spare pump. We'll cure the slab under wet mats."
       text_ja: "生コンは15分間隔で到着し、予備のポンプ車もあります。スラブは湿潤マットで養生します。"
     - speaker: Inspector
-      text_en: "Good. If everything's right at five, you can keep your order. I'll witness the first slump test in the morning."
-      text_ja: "いいでしょう。5時に問題がなければ、手配はそのままで結構です。朝は最初のスランプ試験に立ち会います。"
+      text_en: "Good. If everything's right at five, you can go ahead with the pour. I'll witness the first slump test in the morning."
+      text_ja: "いいでしょう。5時に問題がなければ、予定どおり打設して結構です。朝は最初のスランプ試験に立ち会います。"
 - slug: pipe-not-on-the-drawing
   title: 図面にない埋設管
   scene: 道路工事の現場から、施工者が発注者側のエンジニアに電話します。
@@ -84,7 +84,7 @@
       text_ja: "なるほど。使用中の管なら、移設に3週間かかるかもしれません。工程への影響はどうですか。"
     - speaker: Contractor
       text_en: "This work is on the critical path. We consider it unforeseen, so we'll give notice today and ask for an extension of time."
-      text_ja: "この作業は全体工期を左右します。予見できなかった条件と考えますので、本日書面で通知し、工期延長を申請します。"
+      text_ja: "この作業はクリティカルパス上にあります。予見できなかった条件と考えますので、本日書面で通知し、工期延長を申請します。"
     - speaker: Engineer
       text_en: "Send it in, and I'll review it. Can you do anything else in the meantime?"
       text_ja: "提出してください。検討します。その間にほかの作業はできますか。"
