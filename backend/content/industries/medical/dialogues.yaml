@@ -43,7 +43,7 @@
       text_en: "Anna Brooks, May sixth, 1990. I should warn you, I fainted last time."
       text_ja: "アンナ・ブルックス、1990年5月6日です。実は前回、気を失ってしまって。"
     - speaker: Technologist
-      text_en: "Thanks for telling me. Let's use the bed, then. Please lie face up."
+      text_en: "Thanks for telling me. Let's use the bed, then. Please lie on your back."
       text_ja: "教えてくださってありがとうございます。ではベッドで行いましょう。仰向けになってください。"
     - speaker: Patient
       text_en: "That's better. How many tubes do you need?"
@@ -139,7 +139,7 @@
       text_en: "The attending physician is hoping to discharge your father next week. How do you feel about that?"
       text_ja: "主治医は来週のご退院を考えています。お気持ちはいかがですか。"
     - speaker: Daughter
-      text_en: "Honestly, I'm not ready. I work full time, and he's so unsteady since the stroke."
+      text_en: "Honestly, I'm not ready. I work full time, and he's been so unsteady since the stroke."
       text_ja: "正直、準備ができていません。私はフルタイム勤務ですし、父は脳卒中の後、ふらつきがひどくて。"
     - speaker: Nurse
       text_en: "I understand. He manages most activities of daily living, but his fall risk is still high in the bathroom."
