@@ -61,8 +61,8 @@
       text_en: "I'll include that in the request. May I confirm the wording with you before I send it?"
       text_ja: "その点も依頼に含めます。送信前に、文面をご確認いただけますか。"
     - speaker: Doctor
-      text_en: "Yes, that's exactly it. Ask them to call before Thursday's conference."
-      text_ja: "ええ、そのとおりです。木曜のカンファレンスまでに電話をくれるよう伝えてください。"
+      text_en: "Let me see. Yes, that's fine. Ask them to call before Thursday's case conference."
+      text_ja: "どれどれ。ええ、これで結構です。木曜の症例検討会までに電話をくれるよう伝えてください。"
     - speaker: Representative
       text_en: "Certainly. I'll send it today and leave the package insert with you."
       text_ja: "承知しました。本日中に送ります。添付文書はこちらに置いてまいります。"
@@ -74,7 +74,7 @@
       text_en: "Japan was supposed to enroll thirty patients by now, and I see eighteen. What's holding you back?"
       text_ja: "日本は現時点で30例の予定でしたが、18例ですね。何が障害になっていますか。"
     - speaker: Study Manager
-      text_en: "Interest is high, but many patients aren't eligible. Most fail on one of the exclusion criteria."
+      text_en: "Interest is high, but many patients aren't eligible. Most are ruled out by just one of the exclusion criteria."
       text_ja: "関心は高いのですが、適格でない患者さんが多いのです。大半は除外基準の一つに該当します。"
     - speaker: Global Lead
       text_en: "Which one?"
@@ -92,7 +92,7 @@
       text_en: "Our safety physician would need to review the pharmacokinetics in lighter patients first."
       text_ja: "まず、低体重の患者での薬物動態を安全性担当の医師が検討する必要があります。"
     - speaker: Study Manager
-      text_en: "Understood. If the change is accepted this month, we can reach each institutional review board in March."
+      text_en: "Understood. If the change is accepted this month, we can submit it to each institutional review board in March."
       text_ja: "承知しました。今月中に変更が認められれば、3月に各施設の治験審査委員会にかけられます。"
     - speaker: Global Lead
       text_en: "Send me the summary today. In the meantime, let's open your two backup sites."
@@ -108,7 +108,7 @@
       text_en: "I'm calling about yesterday's shipment. The logger shows a temperature excursion of about five hours."
       text_ja: "昨日到着した貨物の件です。ロガーに約5時間の温度逸脱が記録されています。"
     - speaker: Plant Manager
-      text_en: "That's odd. The certificate of analysis was fine when it left us."
+      text_en: "That's odd. The certificate of analysis showed no problems when the batch left here."
       text_ja: "おかしいですね。出荷時の試験成績書は問題ありませんでした。"
     - speaker: Quality Manager
       text_en: "The cold chain seems to have broken during the transfer at the airport. We've had to quarantine all four pallets."
@@ -117,7 +117,7 @@
       text_en: "It's probably all right. Can't you release it? I know your stock is low."
       text_ja: "おそらく大丈夫でしょう。出荷可にできませんか。在庫が少ないはずですが。"
     - speaker: Quality Manager
-      text_en: "Not without evidence. Do you have stability testing that covers eighteen degrees for that long?"
+      text_en: "Not without evidence. Does your stability testing cover eighteen degrees for that long?"
       text_ja: "根拠がなければできません。18度でその時間をカバーする安定性試験のデータはありますか。"
     - speaker: Plant Manager
       text_en: "We ran a temperature cycling study last year. I'll send the report and a signed assessment tomorrow."
@@ -141,7 +141,7 @@
   lines:
     - speaker: Representative
       text_en: "I'm not sure this counts, but a doctor mentioned that a patient on our drug fell and broke her hip."
-      text_ja: "該当するか分からないのですが、当社の薬を服用中の患者さんが転倒して股関節を骨折したと医師から聞きました。"
+      text_ja: "該当するか分からないのですが、当社の薬を服用中の患者さんが転倒して大腿骨の付け根を骨折したと医師から聞きました。"
     - speaker: Safety Officer
       text_en: "It counts as an adverse event. When did you hear about it?"
       text_ja: "有害事象に該当します。聞いたのはいつですか。"
@@ -155,7 +155,7 @@
       text_en: "Yes, for surgery. He also said she'd felt dizzy that week."
       text_ja: "はい、手術のために。その週はめまいがあったともおっしゃっていました。"
     - speaker: Safety Officer
-      text_en: "Then it's serious, and the dizziness could be relevant. We may need an expedited report, counting from today."
+      text_en: "Then it's serious, and the dizziness could be relevant. We may need an expedited report, and the clock starts today."
       text_ja: "それなら重篤ですし、めまいが関係しているかもしれません。今日を起算日として、緊急報告が必要になる可能性があります。"
     - speaker: Representative
       text_en: "I only know that she's in her eighties. Should I wait until I have more?"
