@@ -9,8 +9,8 @@
       text_en: "Great. I heard there's a scrimmage later. Which team am I on?"
       text_ja: "了解です。後で紅白戦があると聞きました。僕はどちらのチームですか。"
     - speaker: Coach
-      text_en: "Actually, we'd like you to sit out today. You only landed last night."
-      text_ja: "実は、今日は休んでもらいたいんです。昨夜着いたばかりですから。"
+      text_en: "Actually, we'd like you to sit out the scrimmage today. You only landed last night."
+      text_ja: "実は、今日の紅白戦は休んでもらいたいんです。昨夜着いたばかりですから。"
     - speaker: Player
       text_en: "But I'm in shape. How can I make the starting lineup if the head coach doesn't see me play?"
       text_ja: "でも体はできています。監督にプレーを見てもらえなければ、スタメンに入れないでしょう。"
@@ -48,6 +48,7 @@
     - speaker: Athletic Trainer
       text_en: "We took the lead five minutes ago. I suspect a concussion, so you're done for today."
       text_ja: "5分前にリードしましたよ。脳振とうの疑いがあるので、今日はここまでです。"
+      tts_text: "We took the leed five minutes ago. I suspect a concussion, so you're done for today."
     - speaker: Player
       text_en: "Come on, it's the semifinal. I can play through pain."
       text_ja: "頼みますよ、準決勝ですよ。痛みなら我慢できます。"
@@ -89,7 +90,7 @@
       text_en: "I understand. Then we'd want the right to bring him back in January if he plays in fewer than half the matches."
       text_ja: "分かります。では、出場が半数未満の場合、1月に呼び戻せる権利を頂きたいです。"
     - speaker: Sporting Director
-      text_en: "That's fair, if we fix the transfer fee today at the figure I sent."
+      text_en: "That's fair, if we set the transfer fee today at the figure I sent."
       text_ja: "お送りした金額で今日移籍金を確定できるなら、妥当だと思います。"
     - speaker: General Manager
       text_en: "We can accept it with fifteen percent of any future sale. That money goes to our youth academy."
@@ -150,6 +151,7 @@
     - speaker: Sales Manager
       text_en: "Then let's activate the partnership differently. Most of our season ticket holders live within thirty minutes of your site."
       text_ja: "でしたら、協賛の活用方法を変えましょう。年間シートのお客様の大半は、御社の工場から30分圏内にお住まいです。"
+      tts_text: "Then let's activate the partnership differently. Most of our season ticket holders liv within thirty minutes of your site."
     - speaker: Sponsor
       text_en: "Interesting. What do you have in mind?"
       text_ja: "興味深いですね。どんな案ですか。"
@@ -166,5 +168,5 @@
       text_en: "If you can report how many people visit the booth, I think I can get one more year approved."
       text_ja: "ブースの来場者数を報告してもらえるなら、あと1年の承認は取れると思います。"
     - speaker: Sales Manager
-      text_en: "Certainly. I'll check dates with the front office and send a proposal on Friday."
-      text_ja: "承知しました。フロントと日程を確認し、金曜日にご提案書をお送りします。"
+      text_en: "Certainly. I'll check dates with the rest of the front office and send a proposal on Friday."
+      text_ja: "承知しました。フロント内で日程を確認し、金曜日にご提案書をお送りします。"
