@@ -1,0 +1,1 @@
+"""The rules and queries behind the editors' back office."""
