@@ -1,0 +1,3 @@
+export interface Billing {
+  getEntitlement(): Promise<string | null>;
+}

@@ -1,0 +1,7 @@
+export interface Reminders {
+  cancel(): Promise<void>;
+}
+
+export function createNotificationReminders(): Reminders {
+  return { cancel: async () => {} };
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const studySessionSlice = createSlice({ name: 'studySession', initialState: null, reducers: {} });
