@@ -1,0 +1,3 @@
+export function DialogueListScreen() {
+  return null;
+}

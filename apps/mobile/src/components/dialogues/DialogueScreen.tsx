@@ -1,0 +1,3 @@
+export function DialogueScreen() {
+  return null;
+}

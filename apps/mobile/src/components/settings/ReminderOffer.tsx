@@ -1,0 +1,3 @@
+export function ReminderOffer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StudySessionScreen() {
+  return null;
+}

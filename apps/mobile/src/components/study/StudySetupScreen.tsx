@@ -1,0 +1,3 @@
+export function StudySetupScreen() {
+  return null;
+}

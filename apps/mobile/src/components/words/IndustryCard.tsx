@@ -1,0 +1,149 @@
+import type { Industry, Unit } from '@genba/api-types';
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { IndustryContent } from '../../domain/content';
+import { countPhases, getPhase, type PhaseCounts, PHASES } from '../../domain/phases';
+import { useIndustryContent } from '../../hooks/useCatalogue';
+import { getIndustryName, useLanguage } from '../../hooks/useLanguage';
+import { useFocusedSelector } from '../../hooks/useStore';
+import { selectExcludedWordIds, selectProgressByWordId } from '../../stores/learnerSelectors';
+import { spacing } from '../../theme';
+import { getIndustryIcon } from '../industries/industryIcons';
+import { Button, Card, Chip, Dot, IconTile, RetryState, Skeleton, Text, Touchable } from '../ui';
+import { CompletionActions } from './CompletionActions';
+import { PhaseBar } from './PhaseBar';
+
+/** The height at the default text size, for skeletons. */
+export const INDUSTRY_CARD_HEIGHT = 208;
+
+export const IndustryCard = memo(function IndustryCard({ industry }: { industry: Industry }) {
+  const { t } = useTranslation('words');
+  const name = getIndustryName(industry, useLanguage());
+  const { content, hasFailed, retryDownload } = useIndustryContent(industry.id);
+  if (content) return <LoadedIndustryCard industry={industry} name={name} content={content} />;
+  if (!hasFailed) return <Skeleton height={INDUSTRY_CARD_HEIGHT} />;
+  return (
+    <Card>
+      <RetryState title={t('home.loadFailed', { name })} onRetry={retryDownload} />
+    </Card>
+  );
+});
+
+function LoadedIndustryCard({
+  industry,
+  name,
+  content,
+}: {
+  industry: Industry;
+  name: string;
+  content: IndustryContent;
+}) {
+  const { t } = useTranslation(['words', 'common']);
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const progressByWordId = useFocusedSelector(selectProgressByWordId);
+  const excludedIds = useFocusedSelector(selectExcludedWordIds);
+  const industryId = industry.id;
+  const counts = countPhases(content.words, progressByWordId);
+  const studyWords = content.words.filter((word) => !word.isLocked && !excludedIds.has(word.id));
+  const isComplete =
+    studyWords.length > 0 && studyWords.every((word) => getPhase(progressByWordId[word.id]) === 'spelled');
+  const wordCountText = t('common:wordCount', { count: content.words.length, lng: 'en' });
+
+  function openUnit(unit: Unit): void {
+    const params = { industryId, unitId: unit.id };
+    if (unit.isLocked) navigation.navigate('Paywall', { destination: { name: 'WordList', params } });
+    else navigation.navigate('WordList', params);
+  }
+
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <View style={styles.header}>
+        <Touchable
+          aria-label={t('home.openWordList', { name })}
+          onPress={() => navigation.navigate('WordList', { industryId })}
+          style={styles.title}
+        >
+          <IconTile icon={getIndustryIcon(industry.iconName)} />
+          <View style={styles.names}>
+            <Text variant="subheading">{name}</Text>
+            <Text variant="serifCaption" color="textMuted">
+              {language === 'ja' ? `${industry.nameEn} · ${wordCountText}` : wordCountText}
+            </Text>
+          </View>
+        </Touchable>
+        <Button
+          isCompact
+          label={t('home.study')}
+          accessibleName={t('home.studyIndustry', { name })}
+          onPress={() => navigation.navigate('StudySetup', { industryId })}
+        />
+      </View>
+      <PhaseBar counts={counts} />
+      <PhaseCountRow counts={counts} />
+      {isComplete && (
+        <CompletionActions
+          industryId={industryId}
+          nextLockedUnit={content.units.find((unit) => unit.isLocked)}
+          onUnitPress={openUnit}
+        />
+      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.unitScroller}
+        contentContainerStyle={styles.units}
+      >
+        {content.units.map((unit) => (
+          <Chip
+            key={unit.id}
+            label={unit.title}
+            aria-label={unit.isLocked ? t('home.lockedUnit', { title: unit.title }) : unit.title}
+            icon={unit.isLocked ? Lock : undefined}
+            onPress={() => openUnit(unit)}
+          />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+function PhaseCountRow({ counts }: { counts: PhaseCounts }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.counts}>
+      {PHASES.map((phase) => (
+        <View key={phase} accessible role="group" aria-label={`${t(`phases.${phase}`)} ${counts[phase]}`}>
+          <Text variant="serifHeading">{counts[phase]}</Text>
+          <View style={styles.legend}>
+            <Dot color={phase} />
+            <Text variant="footnote" color="textMuted">
+              {t(`phases.${phase}`)}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  names: { flex: 1 },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+    rowGap: spacing.sm,
+  },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  unitScroller: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
+  units: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,67 @@
+import type { Word } from '@genba/api-types';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getPhase } from '../../domain/phases';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectExcludedWordIds, selectWordProgress } from '../../stores/learnerSelectors';
+import { createStylesHook, radii, spacing } from '../../theme';
+import { Badge, Checkmark, ListRow } from '../ui';
+import { PhaseBadge, PremiumBadge } from './WordBadges';
+
+interface WordRowProps {
+  word: Word;
+  isFirst: boolean;
+  isLast: boolean;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onPress: (word: Word) => void;
+}
+
+/** Consecutive rows draw one card, since a virtualised list has no parent to draw it. */
+export const WordRow = memo(function WordRow({ word, isFirst, isLast, isSelected, onPress }: WordRowProps) {
+  const { t } = useTranslation('words');
+  const styles = useStyles();
+  const phase = useAppSelector((state) => getPhase(selectWordProgress(state, word.id)));
+  const isKnown = useAppSelector((state) => selectExcludedWordIds(state).has(word.id));
+  const isSelecting = isSelected !== undefined;
+
+  function renderStatus() {
+    if (word.isLocked) return <PremiumBadge />;
+    return isKnown ? <Badge icon={EyeOff} label={t('list.known')} /> : <PhaseBadge phase={phase} />;
+  }
+
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      <View style={!isFirst && styles.divider}>
+        <ListRow
+          role={isSelecting ? 'checkbox' : 'button'}
+          aria-checked={isSelected}
+          disabled={isSelecting && word.isLocked}
+          title={word.headword}
+          titleVariant="serifSubheading"
+          titleColor={word.isLocked || isKnown ? 'textMuted' : 'text'}
+          subtitle={word.meaningsJa.join('、')}
+          leading={isSelecting && <Checkmark isChecked={isSelected} />}
+          trailing={renderStatus()}
+          onPress={() => onPress(word)}
+        />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  divider: { borderTopWidth: 1, borderColor: colors.border },
+}));

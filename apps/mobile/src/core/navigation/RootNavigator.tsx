@@ -1,0 +1,44 @@
+import { DialogueScreen } from '../../components/dialogues/DialogueScreen';
+import { FirstIndustryPickerScreen, IndustryPickerScreen } from '../../components/industries/IndustryPickerScreen';
+import { PaywallScreen } from '../../components/paywall/PaywallScreen';
+import { ReaderScreen } from '../../components/reading/ReaderScreen';
+import { LicensesScreen } from '../../components/settings/LicensesScreen';
+import { SettingsScreen } from '../../components/settings/SettingsScreen';
+import { DailyQuizScreen } from '../../components/study/DailyQuizScreen';
+import { StudySessionScreen } from '../../components/study/StudySessionScreen';
+import { StudySetupScreen } from '../../components/study/StudySetupScreen';
+import { WordListScreen } from '../../components/words/WordListScreen';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectSettings } from '../../stores/learnerSelectors';
+import { MainTabs } from './MainTabs';
+import { Stack, ThemedNavigationContainer } from './ThemedStack';
+
+export function RootNavigator() {
+  const hasIndustries = useAppSelector((state) => selectSettings(state).selectedIndustryIds.length > 0);
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasIndustries ? (
+          <>
+            <Stack.Screen name="Main" component={MainTabs} />
+            <Stack.Screen name="IndustryPicker" component={IndustryPickerScreen} />
+            <Stack.Screen name="WordList" component={WordListScreen} />
+            <Stack.Screen name="StudySetup" component={StudySetupScreen} />
+            <Stack.Screen name="Dialogue" component={DialogueScreen} />
+            <Stack.Screen name="Reader" component={ReaderScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            {/* These are pushed, not presented: iOS cannot present a screen while a sheet is closing. */}
+            <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+              <Stack.Screen name="StudySession" component={StudySessionScreen} />
+              <Stack.Screen name="DailyQuiz" component={DailyQuizScreen} />
+              <Stack.Screen name="Paywall" component={PaywallScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="FirstIndustryPicker" component={FirstIndustryPickerScreen} />
+        )}
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}
