@@ -9,7 +9,7 @@
   --brand-text: #243b6b;
   --accent: #e9ae32;
   --accent-tint: #fbebc4;
-  --serif: "Source Serif 4", Georgia, serif;
+  --serif: 'Source Serif 4', Georgia, serif;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -32,8 +32,8 @@ body {
   color: var(--text);
   font:
     15px/1.8 system-ui,
-    "Hiragino Sans",
-    "Noto Sans CJK JP",
+    'Hiragino Sans',
+    'Noto Sans CJK JP',
     sans-serif;
   overflow-wrap: anywhere;
 }

@@ -1,0 +1,44 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'victory',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  'uuid',
+];
+
+function createProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/apps', '<rootDir>/dev'],
+    testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', { ...babelOptions, presets: ['babel-preset-expo'] }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.js'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
