@@ -7,8 +7,8 @@ import time_machine
 
 from genba.clock import get_current_time
 from genba.models import Industry, Unit, Word
-from genba.services.catalogue_items import save_words
-from genba.services.catalogue_removal import ParentRemovedError, remove_items, restore_items
+from genba.services.catalogue_items import ParentRemovedError, save_words
+from genba.services.catalogue_removal import remove_items, restore_items
 from genba.services.editors import save_editor
 from genba.workers.tasks import publish_scheduled_articles
 from tests.support.catalogue import change_item, edit_catalogue, find_item, list_ids, save_drafts
@@ -124,6 +124,13 @@ def test_a_word_cannot_be_restored_into_a_removed_unit(session_factory, catalogu
 
     with pytest.raises(ParentRemovedError):
         apply_operation(session_factory, restore_items, Word, catalogue.free_word)
+
+
+def test_a_word_cannot_be_saved_into_a_removed_unit(session_factory, catalogue):
+    apply_operation(session_factory, remove_items, Unit, catalogue.free_unit)
+
+    with pytest.raises(ParentRemovedError):
+        change_item(session_factory, catalogue.paid_word, unit_id=catalogue.free_unit.id)
 
 
 def test_a_moved_unit_leaves_tombstones_in_its_previous_industry_only(learner, session_factory, catalogue, since):

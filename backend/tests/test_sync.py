@@ -108,6 +108,13 @@ def test_settings_are_returned_only_when_they_changed_after_the_cursor(learner):
     assert learner.sync(cursor=cursor)["settings"]["excludedWordIds"] == word_ids
 
 
+def test_an_unchanged_setting_takes_no_revision(learner):
+    settings = {"selectedIndustryIds": [str(uuid4())], "excludedWordIds": [], "dailyQuizLastDate": None}
+    cursor = learner.sync(settings=settings)["cursor"]
+
+    assert learner.sync(cursor=cursor, settings=settings)["cursor"] == cursor
+
+
 def test_pages_end_on_revision_boundaries_and_cover_every_row(learner, monkeypatch):
     monkeypatch.setattr(sync, "PAGE_ROWS", 4)
     for _ in range(5):

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from contextlib import suppress
 from enum import StrEnum
 from typing import Annotated, Any, Self
@@ -104,10 +105,10 @@ class SyncRequest(ApiModel):
     events: list[StudyEvent] = Field(default_factory=list, max_length=MAX_PUSHED_ROWS)
     settings: UserSettingsPatch | None = None
 
-    _rejected: list[RejectedRow] = PrivateAttr(default_factory=list)
+    _rejected: Sequence[RejectedRow] = PrivateAttr(default=())
 
     @property
-    def rejected(self) -> list[RejectedRow]:
+    def rejected(self) -> Sequence[RejectedRow]:
         return self._rejected
 
     @model_validator(mode="wrap")

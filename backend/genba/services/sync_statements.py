@@ -11,19 +11,21 @@ from sqlalchemy import (
     Select,
     Text,
     Uuid,
-    any_,
     bindparam,
     cast,
     column,
+    exists,
     func,
     literal_column,
     select,
     tuple_,
     union_all,
+    update,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, distinct_on, insert
 
-from genba.models import Bookmark, StudyEvent, SyncedRow, Word, WordProgress
+from genba.models import Bookmark, StudyEvent, SyncedRow, User, Word, WordProgress
+from genba.schemas.users import UserSettings
 
 Columns = ColumnCollection[str, Any]
 MergeKey = Callable[[Columns], list[ColumnElement[Any]]]
@@ -111,5 +113,11 @@ SELECT_BOOKMARKS = _build_page_select(Bookmark)
 SELECT_EVENTS = _build_page_select(StudyEvent)
 SELECT_PAGE_END = _build_page_end_select()
 
-# A removed word is included, because it keeps its progress.
-SELECT_KNOWN_WORD_IDS = select(Word.id).where(Word.id == any_(bindparam("word_ids", type_=ARRAY(Uuid))))
+SELECT_USER = select(User.revision, User.settings_revision, User.premium_until).where(User.id == _USER_ID)
+LOCK_USER = SELECT_USER.with_for_update(key_share=True)
+UPDATE_REVISION = update(User).where(User.id == _USER_ID).values(revision=bindparam("next_revision"))
+SELECT_SETTINGS = select(*(getattr(User, name) for name in UserSettings.model_fields)).where(User.id == _USER_ID)
+
+_pushed_word_id = func.unnest(bindparam("word_ids", type_=ARRAY(Uuid))).column_valued("word_id")
+# A removed word counts as known, because it keeps its progress.
+SELECT_UNKNOWN_WORD_IDS = select(_pushed_word_id).where(~exists().where(Word.id == _pushed_word_id))
