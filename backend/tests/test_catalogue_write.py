@@ -7,8 +7,8 @@ import time_machine
 
 from genba.clock import get_current_time
 from genba.models import Industry, Unit, Word
-from genba.services.catalogue_items import ParentRemovedError, save_words
-from genba.services.catalogue_removal import remove_items, restore_items
+from genba.services.catalogue_items import save_words
+from genba.services.catalogue_removal import ParentRemovedError, remove_items, restore_items
 from genba.services.editors import save_editor
 from genba.workers.tasks import publish_scheduled_articles
 from tests.support.catalogue import change_item, edit_catalogue, find_item, list_ids, save_drafts

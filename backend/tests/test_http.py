@@ -7,6 +7,7 @@ from urllib.parse import quote
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import text
 from structlog.testing import capture_logs
 
 from genba.database import create_database_engine, create_session_factory
@@ -66,7 +67,7 @@ def test_bad_values_in_a_body_cause_no_server_error(learner, path):
 @pytest.mark.parametrize("path", GET_PATHS)
 def test_bad_values_in_a_url_cause_no_server_error(client, learner, catalogue, path):
     query_names = [item["name"] for item in OPENAPI_PATHS[path]["get"]["parameters"] if item["in"] == "query"]
-    for value in [*(quote(text, safe="") for text in BAD_TEXTS), "%ED%A0%80", "%FF", "1e400"]:
+    for value in [*(quote(bad_text, safe="") for bad_text in BAD_TEXTS), "%ED%A0%80", "%FF", "1e400"]:
         urls = [re.sub(r"\{\w+\}", value, path)]
         urls += [f"{re.sub(r'[{].+?[}]', 'terms', path)}?{name}={value}" for name in query_names]
         for url in urls:
@@ -114,6 +115,20 @@ def test_health_is_unavailable_without_a_database(context, unused_database_url):
     response = TestClient(create_app(replace(context, session_factory=session_factory))).get("/health")
 
     assert get_error(response) == (503, "service_unavailable")
+
+
+def test_requests_succeed_after_the_database_closes_its_connections(learner, database_url):
+    other_engine = create_database_engine(database_url)
+    with other_engine.connect() as connection:
+        connection.execute(
+            text(
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database()"
+                " AND backend_type = 'client backend' AND pid <> pg_backend_pid()"
+            )
+        )
+    other_engine.dispose()
+
+    assert len(learner.sync(events=[build_event()])["events"]) == 1
 
 
 def test_the_request_log_holds_route_templates_and_no_secrets(client, learner):

@@ -11,10 +11,9 @@ from uuid import UUID
 
 from sqlalchemy import Uuid, any_, delete, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY, insert
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from genba.clock import get_current_time, truncate_to_milliseconds
-from genba.errors import InvalidRequestError
 from genba.models import Article, ContentItem, ContentMove, ContentType, Dialogue, DialogueLine, Industry, Unit, Word
 from genba.services.catalogue_drafts import (
     ArticleDraft,
@@ -24,6 +23,7 @@ from genba.services.catalogue_drafts import (
     UnitDraft,
     WordDraft,
 )
+from genba.services.catalogue_removal import check_parents_are_live
 from genba.services.catalogue_write import CatalogueWrite, write_catalogue
 from genba.text.inflection import generate_forms
 from genba.text.tokenizer import count_tokens
@@ -38,32 +38,11 @@ CONTENT_TYPE_BY_MODEL: dict[type[ContentItem], ContentType] = {
     Article: ContentType.ARTICLE,
 }
 
-# Each model's parent model and the column that refers to it.
-PARENT_BY_MODEL: dict[type[ContentItem], tuple[type[ContentItem], InstrumentedAttribute[UUID | None]]] = {
-    Industry: (Industry, Industry.parent_id),
-    Unit: (Industry, Unit.industry_id),
-    Word: (Unit, Word.unit_id),
-    Dialogue: (Industry, Dialogue.industry_id),
-    Article: (Industry, Article.industry_id),
-}
-
-
-class ParentRemovedError(InvalidRequestError):
-    pass
-
 
 def load_items(session: Session, model: type[Item], ids: Collection[UUID]) -> dict[UUID, Item]:
     """Load rows by id, removed ones included, with one parameter however many ids there are."""
     items = session.scalars(select(model).where(model.id == any_(literal(list(ids), ARRAY(Uuid)))))
     return {item.id: item for item in items}
-
-
-def check_parents_are_live(session: Session, model: type[ContentItem], items: Sequence[ContentItem]) -> None:
-    parent_model, parent_column = PARENT_BY_MODEL[model]
-    parent_ids = {getattr(item, parent_column.key) for item in items} - {None}
-    for parent in load_items(session, parent_model, parent_ids).values():
-        if parent.deleted_at is not None:
-            raise ParentRemovedError(f"{parent_model.__name__} {parent.id} is removed.", field=parent_column.key)
 
 
 def save_industries(write: CatalogueWrite, drafts: Sequence[IndustryDraft]) -> list[Industry]:

@@ -19,8 +19,7 @@ from genba.services.catalogue_drafts import (
     UnitDraft,
     WordDraft,
 )
-from genba.services.catalogue_items import PARENT_BY_MODEL
-from genba.services.catalogue_removal import remove_items, restore_items
+from genba.services.catalogue_removal import PARENT_BY_MODEL, remove_items, restore_items
 from genba.services.catalogue_write import CatalogueWrite, write_catalogue
 from genba.services.dictionary_seed import seed_dictionary
 
