@@ -1,0 +1,18 @@
+export interface TimeOfDay {
+  hour: number;
+  minute: number;
+}
+
+/** Parses `HH:mm`. */
+export function parseTimeOfDay(time: string): TimeOfDay {
+  return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3, 5)) };
+}
+
+export function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Returns `HH:mm`. */
+export function formatTimeOfDay({ hour, minute }: TimeOfDay): string {
+  return `${formatTwoDigits(hour)}:${formatTwoDigits(minute)}`;
+}
