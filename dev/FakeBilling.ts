@@ -1,11 +1,16 @@
 import type { Api } from '@genba/mobile/services/api/api';
-import type { Billing } from '@genba/mobile/services/billing/billing';
+import { VerifiedBilling } from '@genba/mobile/services/billing/VerifiedBilling';
 import type { Clock } from '@genba/mobile/services/clock';
 
-export class FakeBilling implements Billing {
-  constructor(_api: Api, _clock: Clock) {}
+import { FakeStoreClient } from './FakeStoreClient';
 
-  async getEntitlement(): Promise<string | null> {
-    return null;
+/** The production billing logic on a fake store, which the panel and tests control through `store`. */
+export class FakeBilling extends VerifiedBilling {
+  readonly store: FakeStoreClient;
+
+  constructor(api: Api, clock: Clock) {
+    const store = new FakeStoreClient(clock);
+    super(api, 'apple', store);
+    this.store = store;
   }
 }

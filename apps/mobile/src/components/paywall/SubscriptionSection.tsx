@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Crown from 'lucide-react-native/icons/crown';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useLanguage } from '../../hooks/useLanguage';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsPremium } from '../../stores/learnerSelectors';
+import { useColors } from '../../theme';
+import { Icon, IconTile, ListCard, ListRow, SectionLabel } from '../ui';
+import { OutcomeNotice } from './OutcomeNotice';
+import { useBillingActions } from './useBillingActions';
+import { useManageSubscriptionUrl } from './useManageSubscriptionUrl';
+
+const DATE_LOCALES = { en: 'en-GB', ja: 'ja-JP' };
+
+/** The Settings section, with its own label. Its parts are siblings, so the parent's `gap` spaces them. */
+export function SubscriptionSection() {
+  const { t } = useTranslation('paywall');
+  const colors = useColors();
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+  const manageUrl = useManageSubscriptionUrl();
+  const isPremium = useAppSelector(selectIsPremium);
+  const hasSubscribed = useAppSelector((state) => state.learner.premiumUntil !== null);
+  const { activeAction, outcome, restorePurchases } = useBillingActions();
+  const isRestoring = activeAction === 'restore';
+
+  return (
+    <>
+      <SectionLabel>{t('section.title')}</SectionLabel>
+      <ListCard>
+        <StatusRow />
+        {!isPremium && (
+          <ListRow
+            title={t('section.upgrade')}
+            titleColor="accentText"
+            trailing={<Icon icon={ChevronRight} color="textMuted" />}
+            onPress={() => navigation.navigate('Paywall', {})}
+          />
+        )}
+        {/* A lapsed subscription can still be in the store's billing retry, so its link stays. */}
+        {hasSubscribed && (
+          <ListRow
+            role="link"
+            title={t('section.manage')}
+            trailing={<Icon icon={ExternalLink} size={18} color="textMuted" />}
+            onPress={() => openUrl(manageUrl)}
+          />
+        )}
+        <ListRow
+          title={t('section.restore')}
+          aria-busy={isRestoring}
+          disabled={isRestoring}
+          trailing={isRestoring && <ActivityIndicator aria-hidden color={colors.textMuted} />}
+          onPress={restorePurchases}
+        />
+      </ListCard>
+      {outcome && <OutcomeNotice outcome={outcome} />}
+    </>
+  );
+}
+
+function StatusRow() {
+  const { t } = useTranslation('paywall');
+  const locale = DATE_LOCALES[useLanguage()];
+  const isPremium = useAppSelector(selectIsPremium);
+  const premiumUntil = useAppSelector((state) => state.learner.premiumUntil);
+  const date =
+    premiumUntil &&
+    new Date(premiumUntil).toLocaleDateString(locale, { year: 'numeric', month: 'long', day: 'numeric' });
+  return (
+    <ListRow
+      leading={<IconTile icon={Crown} />}
+      title={t(isPremium ? 'section.premiumPlan' : 'section.freePlan')}
+      subtitle={date ? t(isPremium ? 'section.activeUntil' : 'section.endedOn', { date }) : t('section.freeScope')}
+    />
+  );
+}
