@@ -35,6 +35,7 @@ export function defineScreenshots(title, visitScreens) {
     test.describe(variantName, () => {
       test.use({ locale: language, colorScheme, viewport: { width, height }, deviceScaleFactor: 2 });
       test(title, async ({ page, context, openDevice }) => {
+        await emulateSafeArea(page, height);
         if (fontScale !== 1) await context.addInitScript(emulateFontScale, fontScale);
         async function captureScreen(name) {
           await page.waitForTimeout(SETTLE_DURATION_MS);
@@ -45,6 +46,12 @@ export function defineScreenshots(title, visitScreens) {
       });
     });
   }
+}
+
+/** Short phones have a status bar only; the others have a notch and a home indicator. */
+async function emulateSafeArea(page, height) {
+  const insets = height < 700 ? { top: 20 } : { top: 47, bottom: 34 };
+  await (await page.context().newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
 /** A browser has no system font scale, so this scales text as the app's `Text` limits let a phone do. */

@@ -19,6 +19,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   return (
     <NativeText
       maxFontSizeMultiplier={isLarge ? MAX_LARGE_TEXT_FONT_SCALE : MAX_FONT_SCALE}
+      lineBreakStrategyIOS="standard"
       style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...props}
     />

@@ -13,7 +13,7 @@ import { ReadingListScreen } from '../../components/reading/ReadingListScreen';
 import { MyPageScreen } from '../../components/stats/MyPageScreen';
 import { Icon, type IconComponent, Text, Touchable } from '../../components/ui';
 import { HomeScreen } from '../../components/words/HomeScreen';
-import { createStylesHook, sizes, spacing } from '../../theme';
+import { createStylesHook, spacing } from '../../theme';
 import type { TabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -38,7 +38,7 @@ export function MainTabs() {
   );
 }
 
-/** Tabs are as wide as their labels need, so that every label fits a 320-point screen. */
+/** Tabs are equally wide, except that a long label widens its tab on a narrow screen. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -82,7 +82,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
+    minWidth: '18%',
     alignItems: 'center',
     gap: spacing.xs / 2,
     paddingVertical: spacing.sm,
