@@ -74,6 +74,10 @@ export class FakeStoreClient implements StoreClient {
     return { remove: () => void this.listeners.delete(listener) };
   }
 
+  setBehavior(behavior: StoreBehavior): void {
+    this.behavior = behavior;
+  }
+
   /** Completes the pending purchase, if any, as a parent's approval does. */
   approvePendingPurchase(): void {
     if (!this.pendingProductId) return;

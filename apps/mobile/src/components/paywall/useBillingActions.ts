@@ -2,8 +2,9 @@ import { useRef, useState } from 'react';
 
 import type { PlanId } from '../../domain/plans';
 import { useServices } from '../../hooks/useServices';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppStore } from '../../hooks/useStore';
 import type { BillingResult } from '../../services/billing/billing';
+import { selectIsOnline } from '../../stores/deviceSlice';
 import { type EntitlementOutcome, updateEntitlement } from '../../stores/entitlementThunks';
 
 type BillingAction = 'purchase' | 'restore';
@@ -12,6 +13,7 @@ type BillingAction = 'purchase' | 'restore';
 export function useBillingActions() {
   const { billing } = useServices();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const [activeAction, setActiveAction] = useState<BillingAction | null>(null);
   const [outcome, setOutcome] = useState<EntitlementOutcome | null>(null);
   // A second tap can arrive before the render that disables the buttons.
@@ -23,8 +25,12 @@ export function useBillingActions() {
     setActiveAction(action);
     setOutcome(null);
     const nextOutcome = await dispatch(updateEntitlement(requestResult));
-    // Closing the store's sign-in prompt needs no message.
-    setOutcome(action === 'restore' && nextOutcome === 'cancelled' ? null : nextOutcome);
+    if (action === 'restore' && nextOutcome === 'cancelled') {
+      // Closing the store's sign-in prompt needs no message, but StoreKit also reports being offline this way.
+      setOutcome(selectIsOnline(store.getState()) ? null : 'storeUnreachable');
+    } else {
+      setOutcome(nextOutcome);
+    }
     setActiveAction(null);
     isRunning.current = false;
   }

@@ -1,0 +1,53 @@
+import { pressButton, signIn } from '../support/devices';
+import { createLearner } from '../support/learners';
+import { defineScreenshots } from '../support/screenshots';
+
+defineScreenshots('Paywall', async ({ page, t, captureScreen }) => {
+  const learner = await createLearner();
+  const lockedUnit = learner.content.units.find((unit) => unit.isLocked);
+  const setStoreBehavior = (behavior) =>
+    page.evaluate((name) => globalThis.genbaDev.billing.store.setBehavior(name), behavior);
+  await signIn(page, learner);
+
+  await setStoreBehavior('unreachable');
+  await page.getByRole('button', { name: lockedUnit.title }).click();
+  await captureScreen('paywall-store-unreachable');
+
+  await page.evaluate(() => {
+    const { store } = globalThis.genbaDev.billing;
+    store.setBehavior('succeed');
+    store.getProducts = (productIds) =>
+      new Promise((resolve) => {
+        delete store.getProducts;
+        globalThis.releaseProducts = () => resolve(store.getProducts(productIds));
+      });
+  });
+  await pressButton(page, t('actions.retry'));
+  await captureScreen('paywall-loading');
+
+  await page.evaluate(() => globalThis.releaseProducts());
+  await page.getByText(t('paywall:productName')).scrollIntoViewIfNeeded();
+  await captureScreen('paywall');
+
+  await page.getByRole('link', { name: t('paywall:section.manage') }).scrollIntoViewIfNeeded();
+  await captureScreen('paywall-terms');
+
+  await page.getByRole('radio').last().click();
+  await pressButton(page, t('paywall:restore'));
+  await captureScreen('paywall-nothing-to-restore');
+
+  for (const [behavior, name] of Object.entries({ cancel: 'cancelled', refuse: 'refused', pend: 'pending' })) {
+    await setStoreBehavior(behavior);
+    await pressButton(page, t('paywall:subscribe'));
+    await captureScreen(`paywall-${name}`);
+  }
+
+  await page.route('**/content?*', (route) => route.abort());
+  await page.evaluate(() => globalThis.genbaDev.billing.store.approvePendingPurchase());
+  await page.getByText(t('paywall:unlocking.failedMessage')).waitFor();
+  await captureScreen('paywall-download-failed');
+
+  await page.route('**/content?*', () => {});
+  await pressButton(page, t('actions.retry'));
+  await captureScreen('paywall-unlocking');
+});
