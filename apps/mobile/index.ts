@@ -11,12 +11,13 @@ import { createFileAudioCache } from './src/services/audio/fileAudioCache';
 import { createStoreBilling } from './src/services/billing/storeBilling';
 import { systemClock } from './src/services/clock';
 import { createDeviceConnectivity } from './src/services/connectivity';
-import { createCrashReporter } from './src/services/crashReporter';
+import { consoleCrashReporter, createCrashlyticsReporter } from './src/services/crashReporter';
 import { createNotificationReminders } from './src/services/reminders';
 import type { Services } from './src/services/services';
 import { secureTokenStorage } from './src/services/tokenStorage';
 
-const api = createApi(Constants.expoConfig?.extra?.apiUrl);
+const { apiUrl, hasFirebase } = Constants.expoConfig?.extra as { apiUrl: string; hasFirebase: boolean };
+const api = createApi(apiUrl);
 
 const services: Services = {
   api,
@@ -26,7 +27,7 @@ const services: Services = {
   billing: createStoreBilling(api),
   clock: systemClock,
   connectivity: createDeviceConnectivity(),
-  crashReporter: createCrashReporter(),
+  crashReporter: hasFirebase ? createCrashlyticsReporter() : consoleCrashReporter,
   reminders: createNotificationReminders(),
   storage: AsyncStorage,
   tokenStorage: secureTokenStorage,
