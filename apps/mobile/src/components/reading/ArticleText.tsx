@@ -1,0 +1,74 @@
+import type { Article } from '@genba/api-types';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Paragraph, TextSelection } from '../../domain/paragraphs';
+import type { TermIndex } from '../../domain/terms';
+import { useAppSelector } from '../../hooks/useStore';
+import { spacing } from '../../theme';
+import { ArticleHeading } from './ArticleHeading';
+import { ParagraphView, type TextGesture } from './ParagraphView';
+import type { TokenCursor } from './TokenCursor';
+import { type ParagraphListRef, useArticleScroll } from './useArticleScroll';
+
+interface ArticleTextProps {
+  listRef: ParagraphListRef;
+  article: Article;
+  paragraphs: readonly Paragraph[];
+  termIndex: TermIndex;
+  cursor: TokenCursor;
+  selection: TextSelection | null;
+  /** Scrolled into view once the first screenful has rendered. */
+  initialSelection: TextSelection | null;
+  onGesture: (gesture: TextGesture, selection: TextSelection) => void;
+}
+
+/** The article as a recycling list, which mounts only the paragraphs on and near the screen. */
+export const ArticleText = memo(function ArticleText({
+  listRef,
+  article,
+  paragraphs,
+  termIndex,
+  cursor,
+  selection,
+  initialSelection,
+  onGesture,
+}: ArticleTextProps) {
+  const fontSize = useAppSelector((state) => state.preferences.readerFontSize);
+  const { revealParagraph, revealLine, setIsDragging } = useArticleScroll(listRef, paragraphs, cursor);
+  const [scrollTarget, setScrollTarget] = useState<TextSelection | null>(null);
+
+  async function revealInitialSelection(): Promise<void> {
+    if (!initialSelection) return;
+    await revealParagraph(initialSelection.paragraphIndex);
+    setScrollTarget(initialSelection);
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={paragraphs}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<ArticleHeading article={article} />}
+      onLoad={() => void revealInitialSelection()}
+      onScrollBeginDrag={() => setIsDragging(true)}
+      onScrollEndDrag={() => setIsDragging(false)}
+      renderItem={({ item, index }) => (
+        <ParagraphView
+          paragraph={item}
+          paragraphIndex={index}
+          fontSize={fontSize}
+          termIndex={termIndex}
+          cursor={cursor}
+          selectedRange={selection?.paragraphIndex === index ? selection : null}
+          scrollTargetIndex={scrollTarget?.paragraphIndex === index ? scrollTarget.firstIndex : null}
+          onGesture={onGesture}
+          onRevealLine={revealLine}
+        />
+      )}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl } });
