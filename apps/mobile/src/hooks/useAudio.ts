@@ -34,7 +34,13 @@ export function useAudio(): Audio {
   return useMemo(() => {
     const isSpokenByDevice = ({ url }: Clip) =>
       store.getState().preferences.voice === 'device' && !url?.startsWith(RECORDING_URL_PREFIX);
-    const loadUri = async ({ url }: Clip) => (url ? audioCache.loadClip(api.resolveUrl(url)).catch(() => null) : null);
+
+    async function loadUri({ url }: Clip): Promise<string | null> {
+      if (url === null) return null;
+      const absoluteUrl = api.resolveUrl(url);
+      if (!store.getState().device.isOnline && !audioCache.hasClip(absoluteUrl)) return null;
+      return audioCache.loadClip(absoluteUrl).catch(() => null);
+    }
 
     function stopAudio(): void {
       playbackRequestCount += 1;

@@ -1,10 +1,12 @@
-import { type AudioPlayer as NativePlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import * as Speech from 'expo-speech';
+import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 
-/** `stopped` means that other playback, `stopPlayback` or the system interrupted it. */
-export type PlaybackResult = 'finished' | 'stopped' | 'failed';
+import { createFilePlayback } from './filePlayback';
+import type { PlaybackResult, StartPlayback } from './playback';
+import { createSpeechPlayback } from './speechPlayback';
 
-/** Plays one sound at a time. `rate` is 1 for normal speed. */
+export type { PlaybackResult };
+
+/** Plays one sound at a time. `rate` is 1 for normal speed. The promises always resolve. */
 export interface AudioPlayer {
   playFile(uri: string, rate: number): Promise<PlaybackResult>;
   /** Speaks English `text` with the phone's own voice. */
@@ -12,62 +14,57 @@ export interface AudioPlayer {
   stopPlayback(): void;
 }
 
-export function createDeviceAudioPlayer(): AudioPlayer {
-  // Android stalls after about 40 players, so the app has one for its lifetime.
-  let player: NativePlayer | undefined;
-  let audioModeReady: Promise<void> | undefined;
-  let stopActivePlayback: (() => void) | undefined;
+/** Other apps stay ducked while the session is active. The delay spans the gap between two clips. */
+const SESSION_IDLE_TIMEOUT_MS = 1500;
 
-  /** `start` begins the playback, and returns the function that ends it. */
-  function runPlayback(start: (settle: (result: PlaybackResult) => void) => () => void): Promise<PlaybackResult> {
-    stopActivePlayback?.();
+/** Resolves to false when the system refuses the session, as iOS does during a call. */
+async function activateSession(): Promise<boolean> {
+  try {
     // The native default on iOS is to stay silent while the silent switch is on.
-    audioModeReady ??= setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    await setIsAudioActiveAsync(true);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function deactivateSession(): void {
+  // A failure only leaves other apps ducked until the next clip ends.
+  setIsAudioActiveAsync(false).catch(() => {});
+}
+
+export function createDeviceAudioPlayer(): AudioPlayer {
+  const getFilePlayback = createFilePlayback();
+  let stopActivePlayback: (() => void) | undefined;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function runPlayback(startPlayback: StartPlayback): Promise<PlaybackResult> {
+    stopActivePlayback?.();
+    clearTimeout(idleTimer);
     return new Promise((resolve) => {
-      let endPlayback: (() => void) | undefined;
+      let cleanUp: ReturnType<StartPlayback> | undefined;
       const stop = () => settle('stopped');
       function settle(result: PlaybackResult): void {
         if (stopActivePlayback !== stop) return;
         stopActivePlayback = undefined;
-        endPlayback?.();
+        idleTimer = setTimeout(deactivateSession, SESSION_IDLE_TIMEOUT_MS);
         resolve(result);
+        cleanUp?.(result);
       }
       stopActivePlayback = stop;
-      audioModeReady
-        ?.then(() => {
-          if (stopActivePlayback === stop) endPlayback = start(settle);
+      activateSession()
+        .then((isActive) => {
+          if (!isActive) stop();
+          else if (stopActivePlayback === stop) cleanUp = startPlayback(settle);
         })
         .catch(() => settle('failed'));
     });
   }
 
   return {
-    playFile: (uri, rate) =>
-      runPlayback((settle) => {
-        const activePlayer = (player ??= createAudioPlayer());
-        activePlayer.replace({ uri });
-        const subscription = activePlayer.addListener('playbackStatusUpdate', (status) => {
-          if (status.error) settle('failed');
-          else if (status.didJustFinish) settle('finished');
-        });
-        activePlayer.setPlaybackRate(rate, 'high');
-        activePlayer.play();
-        return () => {
-          subscription.remove();
-          activePlayer.pause();
-        };
-      }),
-    speakText: (text, rate) =>
-      runPlayback((settle) => {
-        Speech.speak(text, {
-          language: 'en-US',
-          rate,
-          onDone: () => settle('finished'),
-          onStopped: () => settle('stopped'),
-          onError: () => settle('failed'),
-        });
-        return () => void Speech.stop();
-      }),
+    playFile: (uri, rate) => runPlayback(getFilePlayback(uri, rate)),
+    speakText: (text, rate) => runPlayback(createSpeechPlayback(text, rate)),
     stopPlayback: () => stopActivePlayback?.(),
   };
 }
