@@ -1,5 +1,5 @@
 import type { Bookmark } from '@genba/api-types';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ export function useOpenSource(): SourceOpener {
           ? { name: 'Dialogue', params: { industryId, dialogueId: sourceId, highlightText } }
           : { name: 'WordList', params: { industryId, wordId: sourceId } };
       if (status === 'locked') navigation.navigate('Paywall', { destination });
-      else navigation.navigate(destination);
+      else navigation.dispatch(CommonActions.navigate(destination.name, destination.params));
     },
     [navigation, queryClient, showToast, store, t],
   );
