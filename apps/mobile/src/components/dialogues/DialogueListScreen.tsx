@@ -2,19 +2,16 @@ import type { Dialogue } from '@genba/api-types';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { useIndustryContent } from '../../hooks/useCatalogue';
-import { useAppSelector, useFocusedSelector } from '../../hooks/useStore';
-import { selectSelectedIndustries } from '../../stores/catalogueSelectors';
-import { selectSettings, selectStudyEvents } from '../../stores/learnerSelectors';
-import type { RootState } from '../../stores/store';
+import { type DownloadStatus, useIndustriesDownload, useIndustryContent } from '../../hooks/useCatalogue';
+import { useFocusedSelector } from '../../hooks/useStore';
+import { selectStudyEvents } from '../../stores/learnerSelectors';
 import { spacing } from '../../theme';
-import { IndustryFilter } from '../industries/IndustryFilter';
+import { IndustryFilter, useIndustryFilter } from '../industries/IndustryFilter';
 import { EmptyState, RetryState, Screen, ScreenScrollView, Skeleton, TabHeader } from '../ui';
-import { OfflineNotice } from '../words/DeviceNotices';
 import { DIALOGUE_CARD_HEIGHT, DialogueCard } from './DialogueCard';
 
 const selectPractisedDialogueIds = createSelector(
@@ -22,24 +19,20 @@ const selectPractisedDialogueIds = createSelector(
   (events) => new Set(events.filter((event) => event.kind === 'dialogue').map((event) => event.sourceId)),
 );
 
-/** Before the industry tree is downloaded, only the settings name the learner's industries. */
-function selectDefaultIndustryId(state: RootState): string | undefined {
-  return selectSelectedIndustries(state)[0]?.id ?? selectSettings(state).selectedIndustryIds[0];
-}
-
 export function DialogueListScreen() {
   const { t } = useTranslation();
-  const defaultIndustryId = useAppSelector(selectDefaultIndustryId);
-  const [chosenIndustryId, setChosenIndustryId] = useState<string>();
-  const industryId = chosenIndustryId ?? defaultIndustryId;
+  const [industryId, setIndustryId] = useIndustryFilter();
+  const industriesDownload = useIndustriesDownload();
   return (
     <Screen>
       <TabHeader title={t('tabs.Conversation')} />
-      {industryId && (
+      {industryId ? (
         <>
-          <IndustryFilter industryId={industryId} onChange={setChosenIndustryId} />
+          <IndustryFilter industryId={industryId} onChange={setIndustryId} />
           <DialogueList key={industryId} industryId={industryId} />
         </>
+      ) : (
+        <ListPlaceholder {...industriesDownload} />
       )}
     </Screen>
   );
@@ -48,22 +41,12 @@ export function DialogueListScreen() {
 function DialogueList({ industryId }: { industryId: string }) {
   const { t } = useTranslation('dialogues');
   const navigation = useNavigation();
-  const { content, hasFailed, retryDownload } = useIndustryContent(industryId);
+  const { content, ...download } = useIndustryContent(industryId);
   const practisedIds = useFocusedSelector(selectPractisedDialogueIds);
   const listRef = useRef<FlatList<Dialogue>>(null);
   useScrollToTop(listRef);
 
-  if (!content) {
-    return (
-      <ScreenScrollView>
-        {hasFailed ? (
-          <RetryState title={t('list.loadFailed')} onRetry={retryDownload} />
-        ) : (
-          [0, 1, 2].map((index) => <Skeleton key={index} height={DIALOGUE_CARD_HEIGHT} />)
-        )}
-      </ScreenScrollView>
-    );
-  }
+  if (!content) return <ListPlaceholder {...download} />;
   return (
     <FlatList
       ref={listRef}
@@ -74,7 +57,6 @@ function DialogueList({ industryId }: { industryId: string }) {
       renderItem={({ item, index }) => (
         <DialogueCard dialogue={item} sceneNumber={index + 1} isPractised={practisedIds.has(item.id)} />
       )}
-      ListFooterComponent={<OfflineNotice />}
       ListEmptyComponent={
         <EmptyState
           icon={MessagesSquare}
@@ -86,6 +68,25 @@ function DialogueList({ industryId }: { industryId: string }) {
   );
 }
 
+function ListPlaceholder({ hasFailed, retryDownload }: DownloadStatus) {
+  const { t } = useTranslation('dialogues');
+  return (
+    <ScreenScrollView>
+      {hasFailed ? (
+        <RetryState title={t('list.loadFailed')} onRetry={retryDownload} />
+      ) : (
+        [0, 1, 2].map((index) => <Skeleton key={index} height={DIALOGUE_CARD_HEIGHT} />)
+      )}
+    </ScreenScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  list: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
 });
