@@ -1,0 +1,95 @@
+"""Checks the rows of an import against the industry and the shared word rules."""
+
+from collections.abc import Sequence
+
+from genba.catalogue_files.word_rules import WordFields, WordProblemCode, validate_word_list
+from genba.models import Industry
+from genba.services.word_lists.columns import Column
+from genba.services.word_lists.plan import PlannedWord, RowStatus
+from genba.services.word_lists.problems import ImportProblem, ImportProblemCode
+from genba.services.word_lists.reader import WordList
+from genba.services.word_lists.stored_list import StoredWord
+
+_MAXIMUM_LENGTH_BY_COLUMN = {
+    Column.UNIT_TITLE: 100,
+    Column.HEADWORD: 100,
+    Column.PART_OF_SPEECH: 100,
+    Column.MEANINGS_JA: 500,
+    Column.EXAMPLE_EN: 500,
+    Column.EXAMPLE_JA: 500,
+    Column.TTS_TEXT: 500,
+}
+
+
+def check_industry_cells(word_list: WordList, industry: Industry) -> list[ImportProblem]:
+    """Report the rows whose optional `industry` cell names another industry."""
+    names = {name.casefold() for name in (industry.slug, industry.name_ja, industry.name_en, *industry.search_aliases)}
+    return [
+        ImportProblem(ImportProblemCode.INDUSTRY_MISMATCH, row.number, Column.INDUSTRY, {"value": name})
+        for row in word_list.rows
+        if (name := row.cells.get(Column.INDUSTRY)) and name.casefold() not in names
+    ]
+
+
+def check_required_columns(word_list: WordList, words: Sequence[PlannedWord]) -> list[ImportProblem]:
+    """Report, once for the file, each column that its new words need and that it lacks."""
+    if all(word.stored for word in words):
+        return []
+    return [
+        ImportProblem(ImportProblemCode.COLUMN_MISSING, column=column)
+        for column in (Column.HEADWORD, Column.MEANINGS_JA)
+        if column not in word_list.columns
+    ]
+
+
+def validate_planned_words(
+    words: Sequence[PlannedWord], missing_words: Sequence[StoredWord]
+) -> tuple[list[ImportProblem], list[ImportProblem]]:
+    """Return the errors and the warnings of the rows that modify a word, judged within the resulting list."""
+    modified_words = [word for word in words if word.status is not RowStatus.UNCHANGED]
+    if length_errors := [error for word in modified_words for error in _check_lengths(word)]:
+        return length_errors, []
+    if not modified_words:
+        return [], []
+
+    # The rules report the later of two conflicting words, so the modified ones go last.
+    words_with_access: list[tuple[WordFields, bool]] = [
+        *((stored.word, stored.unit.is_free) for stored in missing_words),
+        *(
+            (word, word.unit is not None and word.unit.is_free)
+            for word in sorted(words, key=lambda word: word.status is not RowStatus.UNCHANGED)
+        ),
+    ]
+    free_words = [word for word, is_free in words_with_access if is_free]
+    paid_words = [word for word, is_free in words_with_access if not is_free]
+    all_words = [*free_words, *paid_words]
+
+    errors: list[ImportProblem] = []
+    warnings: list[ImportProblem] = []
+    duplicate_headwords = set()
+    for index, problem in validate_word_list(free_words, paid_words):
+        word = all_words[index]
+        if problem.code is WordProblemCode.HEADWORD_DUPLICATE:
+            duplicate_headwords.add(word.headword.lower())
+        elif isinstance(word, PlannedWord) and word.status is not RowStatus.UNCHANGED:
+            problems = errors if problem.is_blocking else warnings
+            problems.append(_create_cell_problem(problem.code, word, Column(problem.column)))
+    # A duplicate is reported on every modified row that has the headword, whichever word the rules named.
+    errors += [
+        _create_cell_problem(WordProblemCode.HEADWORD_DUPLICATE, word, Column.HEADWORD)
+        for word in modified_words
+        if word.headword.lower() in duplicate_headwords
+    ]
+    return errors, sorted(warnings, key=lambda problem: problem.row_number or 0)
+
+
+def _create_cell_problem(code: WordProblemCode, word: PlannedWord, column: Column) -> ImportProblem:
+    return ImportProblem(code, word.row_number, column, {"value": word.cells[column]})
+
+
+def _check_lengths(word: PlannedWord) -> list[ImportProblem]:
+    return [
+        ImportProblem(ImportProblemCode.CELL_TOO_LONG, word.row_number, column, {"limit": str(maximum_length)})
+        for column in word.changed_columns
+        if len(word.cells[column]) > (maximum_length := _MAXIMUM_LENGTH_BY_COLUMN[column])
+    ]
