@@ -113,5 +113,6 @@ def _list_stems(word: str) -> list[str]:
 
 
 def _count_syllables(word: str) -> int:
-    has_silent_e = word.endswith("e") and not word.endswith("le")
+    # The `e` stays silent before `ly`: `lively` has two syllables.
+    has_silent_e = word.endswith(("e", "ely")) and not word.endswith("le")
     return max(1, len(_SYLLABLE_PATTERN.findall(word)) - has_silent_e)

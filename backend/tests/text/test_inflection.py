@@ -50,6 +50,7 @@ from genba.text.parts_of_speech import DICTIONARY_PARTS_OF_SPEECH
         ("well", "adverb", "better"),
         ("big", "adjective", "biggest"),
         ("busy", "adjective", "busier"),
+        ("lively", "adjective", "livelier"),
         ("invoice", None, "invoiced"),
     ],
 )
