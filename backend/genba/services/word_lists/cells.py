@@ -16,6 +16,13 @@ _INVISIBLE_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f\u200b\u2060\ufeff\ufffe
 _WHITESPACE_PATTERN = re.compile(r"[^\S\u3000]+")
 _MEANING_SEPARATOR_PATTERN = re.compile(r"[|｜\r\n]")
 _FULL_WIDTH_TO_ASCII = {0x3000: " "} | {code: chr(code - 0xFEE0) for code in range(0xFF01, 0xFF5F)}
+# Learners type headwords on an English keyboard.
+_TYPOGRAPHY_TO_ASCII = _FULL_WIDTH_TO_ASCII | {
+    ord("‘"): "'",
+    ord("’"): "'",
+    ord("\N{HYPHEN}"): "-",
+    ord("\N{MINUS SIGN}"): "-",
+}
 
 _NAMES_BY_PART_OF_SPEECH = {
     "noun": "noun n 名詞 名 名詞句",
@@ -41,7 +48,7 @@ def normalize_cell(column: Column, text: str) -> str:
             name = clean_text(text)
             return _PART_OF_SPEECH_BY_NAME.get(name.translate(_FULL_WIDTH_TO_ASCII).lower().strip(".()[]【】"), name)
         case Column.HEADWORD | Column.TTS_TEXT:
-            return clean_text(text.translate(_FULL_WIDTH_TO_ASCII))
+            return clean_text(text.translate(_TYPOGRAPHY_TO_ASCII))
         case _:
             return clean_text(text)
 

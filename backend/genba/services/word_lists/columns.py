@@ -30,7 +30,7 @@ _NAMES_BY_COLUMN = {
     "例文 英文 用例 例文英語 例文英 例文英文 英語例文 英語の例文",
     Column.EXAMPLE_JA: "exampleja examplejapanese japaneseexample exampletranslation 例文訳 例文の訳 例文和訳 "
     "例文の和訳 例文日本語 例文日本語訳 例文の日本語訳 例文和文 例文日 例文の意味 日本語例文 日本語の例文 訳文",
-    Column.TTS_TEXT: "ttstext tts 読み上げ 読み上げテキスト 読み上げ用テキスト",
+    Column.TTS_TEXT: "ttstext tts spokentext 読み上げ 読み上げテキスト 読み上げ用テキスト",
     Column.ID: "id wordid 単語id",
     Column.INDUSTRY: "industry 業界 業種",
 }

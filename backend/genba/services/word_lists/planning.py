@@ -12,7 +12,12 @@ from genba.services.word_lists.plan import ImportPlan, PlannedWord
 from genba.services.word_lists.problems import ImportProblem
 from genba.services.word_lists.reader import WordList, WordRow
 from genba.services.word_lists.stored_list import StoredWord, load_live_units, load_words
-from genba.services.word_lists.validation import check_industry_cells, check_required_columns, validate_planned_words
+from genba.services.word_lists.validation import (
+    check_cell_lengths,
+    check_industry_cells,
+    check_required_columns,
+    validate_planned_words,
+)
 
 DEFAULT_UNIT_TITLE = "追加の単語"
 
@@ -23,8 +28,13 @@ def plan_import(session: Session, industry: Industry, word_list: WordList) -> Im
     matched_ids = {stored.word.id for stored in matches.word_by_row_number.values()}
     missing_words = [stored for stored in stored_words if stored.is_live and stored.word.id not in matched_ids]
 
-    errors = [*word_list.problems, *matches.problems, *check_industry_cells(word_list, industry)]
     words = list(_plan_words(word_list, matches.word_by_row_number, load_live_units(session, industry.id)))
+    errors = [
+        *word_list.problems,
+        *matches.problems,
+        *check_industry_cells(word_list, industry),
+        *check_cell_lengths(words),
+    ]
     words = _exclude_rows_with_errors(words, errors)
 
     if column_errors := check_required_columns(word_list, words):

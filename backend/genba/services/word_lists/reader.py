@@ -120,5 +120,5 @@ def _list_row_problems(row: TableRow, header: Header, is_delimited_text: bool) -
     return [
         ImportProblem(ImportProblemCode.CELL_CONVERTED, row.number, column, {"value": str(cell)})
         for index, column in header.column_by_index.items()
-        if isinstance(cell := _get_cell(row, index), ConvertedText) or cell in ERROR_CODES
+        if isinstance(cell := _get_cell(row, index), ConvertedText) or (is_delimited_text and cell in ERROR_CODES)
     ]

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from genba.errors import NotFoundError
 from genba.models import Industry, Unit, Word
 from genba.services.word_lists.cells import Cells, format_word_cells
 
@@ -37,9 +38,12 @@ def load_live_units(session: Session, industry_id: UUID) -> list[Unit]:
     return list(session.scalars(statement.order_by(Unit.sort_order, Unit.id)))
 
 
-def find_word_list_industry(session: Session, key: UUID | str) -> Industry | None:
-    """Return the live industry with the id or slug `key`, unless it is a group, which holds no words."""
+def get_word_list_industry(session: Session, key: UUID | str) -> Industry:
+    """Return the live industry with the id or slug `key`. A group holds no words and is not found."""
     has_key = Industry.id == key if isinstance(key, UUID) else Industry.slug == key
-    return session.scalar(
+    industry = session.scalar(
         select(Industry).where(has_key, Industry.deleted_at.is_(None), Industry.parent_id.is_not(None))
     )
+    if industry is None:
+        raise NotFoundError(f"No selectable industry has the id or slug {key}.")
+    return industry

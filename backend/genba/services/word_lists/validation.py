@@ -14,10 +14,10 @@ _MAXIMUM_LENGTH_BY_COLUMN = {
     Column.UNIT_TITLE: 100,
     Column.HEADWORD: 100,
     Column.PART_OF_SPEECH: 100,
-    Column.MEANINGS_JA: 500,
-    Column.EXAMPLE_EN: 500,
-    Column.EXAMPLE_JA: 500,
-    Column.TTS_TEXT: 500,
+    Column.MEANINGS_JA: 1000,
+    Column.EXAMPLE_EN: 1000,
+    Column.EXAMPLE_JA: 1000,
+    Column.TTS_TEXT: 200,
 }
 
 
@@ -47,8 +47,6 @@ def validate_planned_words(
 ) -> tuple[list[ImportProblem], list[ImportProblem]]:
     """Return the errors and the warnings of the rows that modify a word, judged within the resulting list."""
     modified_words = [word for word in words if word.status is not RowStatus.UNCHANGED]
-    if length_errors := [error for word in modified_words for error in _check_lengths(word)]:
-        return length_errors, []
     if not modified_words:
         return [], []
 
@@ -87,9 +85,10 @@ def _create_cell_problem(code: WordProblemCode, word: PlannedWord, column: Colum
     return ImportProblem(code, word.row_number, column, {"value": word.cells[column]})
 
 
-def _check_lengths(word: PlannedWord) -> list[ImportProblem]:
+def check_cell_lengths(words: Sequence[PlannedWord]) -> list[ImportProblem]:
     return [
         ImportProblem(ImportProblemCode.CELL_TOO_LONG, word.row_number, column, {"limit": str(maximum_length)})
+        for word in words
         for column in word.changed_columns
         if len(word.cells[column]) > (maximum_length := _MAXIMUM_LENGTH_BY_COLUMN[column])
     ]

@@ -9,7 +9,6 @@ from zipfile import ZipFile
 
 from openpyxl import Workbook, load_workbook
 from openpyxl.cell import WriteOnlyCell
-from openpyxl.cell.read_only import EMPTY_CELL
 from openpyxl.styles import Font
 from openpyxl.styles.numbers import FORMAT_GENERAL, FORMAT_NUMBER, FORMAT_TEXT
 from openpyxl.utils import get_column_letter
@@ -20,7 +19,6 @@ from genba.services.word_lists.problems import ImportProblemCode, WordListFileEr
 from genba.services.word_lists.tables import ConvertedText, Table, TableRow, create_missing_header_error, find_header
 
 _LAST_EXCEL_ROW_NUMBER = 1_048_576
-_EMPTY_ROW = (EMPTY_CELL,) * limits.MAXIMUM_COLUMN_COUNT
 _PLAIN_NUMBER_FORMATS = (FORMAT_GENERAL, FORMAT_NUMBER, FORMAT_TEXT)
 
 
@@ -101,9 +99,12 @@ def _read_word_sheet(sheets: Sequence[Any]) -> Table:
 def _iterate_rows(sheet: Any) -> Iterator[TableRow]:
     """Yield the non-empty rows. The bounds are explicit because some programs declare a wrong sheet size."""
     rows = sheet.iter_rows(max_row=_LAST_EXCEL_ROW_NUMBER, max_col=limits.MAXIMUM_COLUMN_COUNT)
+    previous_row = None
     for row_number, row in enumerate(rows, start=1):
-        if row == _EMPTY_ROW:
+        # A gap, such as the million rows above a formatted last row, repeats one empty tuple.
+        if row is previous_row:
             continue
+        previous_row = row
         cells = ["" if cell.value is None else _format_cell(cell) for cell in row]
         if any(map(str.strip, cells)):
             yield TableRow(row_number, cells)
