@@ -7,6 +7,8 @@ defineScreenshots('Paywall', async ({ page, t, captureScreen }) => {
   const lockedUnit = learner.content.units.find((unit) => unit.isLocked);
   const setStoreBehavior = (behavior) =>
     page.evaluate((name) => globalThis.genbaDev.billing.store.setBehavior(name), behavior);
+  const scrollToTop = () =>
+    page.getByText(t('paywall:productName')).evaluate((element) => element.scrollIntoView({ block: 'end' }));
   await signIn(page, learner);
 
   await setStoreBehavior('unreachable');
@@ -26,13 +28,14 @@ defineScreenshots('Paywall', async ({ page, t, captureScreen }) => {
   await captureScreen('paywall-loading');
 
   await page.evaluate(() => globalThis.releaseProducts());
-  await page.getByText(t('paywall:productName')).scrollIntoViewIfNeeded();
+  await scrollToTop();
   await captureScreen('paywall');
 
   await page.getByRole('link', { name: t('paywall:section.manage') }).scrollIntoViewIfNeeded();
   await captureScreen('paywall-terms');
 
   await page.getByRole('radio').last().click();
+  await scrollToTop();
   await pressButton(page, t('paywall:restore'));
   await captureScreen('paywall-nothing-to-restore');
 

@@ -7,7 +7,17 @@ import type { PlanId } from '../../domain/plans';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { LegalLinks } from '../auth/LegalLinks';
-import { Button, Card, RetryState, ScreenFooter, ScreenScrollView, StackHeader, Text, TextButton } from '../ui';
+import {
+  Button,
+  Card,
+  Divider,
+  RetryState,
+  ScreenFooter,
+  ScreenScrollView,
+  StackHeader,
+  Text,
+  TextButton,
+} from '../ui';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
 import { PremiumHero } from './PremiumHero';
@@ -63,6 +73,7 @@ export function PremiumOffer() {
         <SubscriptionTerms />
         {isCompact && <LegalLinks pages={LEGAL_PAGES} />}
       </ScreenScrollView>
+      <Divider />
       <ScreenFooter>
         {outcome && <OutcomeNotice outcome={outcome} />}
         <Button
