@@ -22,23 +22,10 @@ errors:
       en: Nothing was saved. Go back to copy what you typed, then reload the page.
   too_large:
     title: { ja: ファイルが大きすぎます, en: The file is too large }
-    text:
-      {
-        ja: 20 MB以下のファイルを選んでください。,
-        en: Go back and choose a file of at most 20 MB.,
-      }
+    text: { ja: 20 MB以下のファイルを選んでください。, en: Go back and choose a file of at most 20 MB. }
   unavailable:
     title: { ja: ただいま利用できません, en: Temporarily unavailable }
-    text:
-      {
-        ja: しばらくしてから再読み込みしてください。,
-        en: Reload the page in a moment.,
-      }
+    text: { ja: しばらくしてから再読み込みしてください。, en: Reload the page in a moment. }
   invalid:
-    title:
-      { ja: この操作は実行できません, en: This request could not be processed }
-    text:
-      {
-        ja: 前のページに戻って、もう一度お試しください。,
-        en: Go back and try again.,
-      }
+    title: { ja: この操作は実行できません, en: This request could not be processed }
+    text: { ja: 前のページに戻って、もう一度お試しください。, en: Go back and try again. }

@@ -22,9 +22,8 @@
   --error: #b23c3c;
   --error-tint: #fae5e2;
   --on-brand-tint: rgb(255 255 255 / 12%);
-  --font-sans:
-    system-ui, "Hiragino Sans", "Yu Gothic UI", "Noto Sans CJK JP", sans-serif;
-  --font-serif: "Source Serif 4", Charter, Georgia, "Noto Serif CJK JP", serif;
+  --font-sans: system-ui, 'Hiragino Sans', 'Yu Gothic UI', 'Noto Sans CJK JP', sans-serif;
+  --font-serif: 'Source Serif 4', Charter, Georgia, 'Noto Serif CJK JP', serif;
 }
 
 @media (prefers-color-scheme: dark) {

@@ -117,7 +117,7 @@
   white-space: nowrap;
 }
 
-.language-switch [aria-pressed="true"] {
+.language-switch [aria-pressed='true'] {
   background: var(--on-brand);
   color: var(--brand);
 }
@@ -153,7 +153,7 @@
 
 .breadcrumbs a::after {
   margin-inline: 8px 4px;
-  content: "/" / "";
+  content: '/' / '';
   color: var(--text-muted);
 }
 

@@ -6,7 +6,7 @@
     <meta name="robots" content="noindex">
     <title>{% block title %}{% endblock %} · Genba English</title>
     <link rel="icon" href="/admin/static/favicon.svg">
-    {% for name in ("base", "layout", "components", "forms") %}
+    {% for name in ("base", "layout", "components", "forms", "lists") %}
     <link rel="stylesheet" href="/admin/static/{{ name }}.css">
     {% endfor %}
     {% block head %}{% endblock %}

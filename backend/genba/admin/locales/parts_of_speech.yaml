@@ -1,0 +1,15 @@
+noun: { ja: 名詞, en: noun }
+verb: { ja: 動詞, en: verb }
+adjective: { ja: 形容詞, en: adjective }
+adverb: { ja: 副詞, en: adverb }
+phrase: { ja: フレーズ, en: phrase }
+preposition: { ja: 前置詞, en: preposition }
+conjunction: { ja: 接続詞, en: conjunction }
+pronoun: { ja: 代名詞, en: pronoun }
+determiner: { ja: 限定詞, en: determiner }
+auxiliary: { ja: 助動詞, en: auxiliary }
+interjection: { ja: 間投詞, en: interjection }
+number: { ja: 数詞, en: number }
+abbreviation: { ja: 略語, en: abbreviation }
+contraction: { ja: 短縮形, en: contraction }
+prefix: { ja: 接頭辞, en: prefix }
