@@ -9,14 +9,16 @@ import { StudySessionScreen } from '../../components/study/StudySessionScreen';
 import { StudySetupScreen } from '../../components/study/StudySetupScreen';
 import { WordListScreen } from '../../components/words/WordListScreen';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectSettings } from '../../stores/learnerSelectors';
+import { selectHasIndustries, useDailyQuizLauncher } from '../useDailyQuizLauncher';
 import { MainTabs } from './MainTabs';
 import { Stack, ThemedNavigationContainer } from './ThemedStack';
 
 export function RootNavigator() {
-  const hasIndustries = useAppSelector((state) => selectSettings(state).selectedIndustryIds.length > 0);
+  const hasIndustries = useAppSelector(selectHasIndustries);
+  const { navigationRef, initialState } = useDailyQuizLauncher();
+  if (!initialState) return null;
   return (
-    <ThemedNavigationContainer>
+    <ThemedNavigationContainer ref={navigationRef} initialState={initialState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasIndustries ? (
           <>

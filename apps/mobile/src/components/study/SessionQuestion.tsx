@@ -1,0 +1,69 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { isRequeuePending, type StudySession } from '../../domain/studySession';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useAppSelector } from '../../hooks/useStore';
+import { sizes, spacing, textVariants } from '../../theme';
+import { Entrance, useBottomPadding } from '../ui';
+import { StorageFailureNotice } from '../words/DeviceNotices';
+import { ChoiceQuestion, type QuestionProps } from './ChoiceQuestion';
+import { FeedbackPanel } from './FeedbackPanel';
+import { SpellingQuestion } from './SpellingQuestion';
+import { ENTRY_DURATION_MS } from './useIsEntering';
+
+interface SessionQuestionProps {
+  session: StudySession;
+  onAnswer: QuestionProps['onAnswer'];
+  /** Leaves the question, answered or postponed. */
+  onNext: () => void;
+}
+
+/** The current question and, below it, the feedback on its answer. */
+export function SessionQuestion({ session, onAnswer, onNext }: SessionQuestionProps) {
+  const hasStorageFailure = useAppSelector((state) => state.device.hasStorageFailure);
+  const { question, answer, questionNumber, queue } = session;
+  if (!question) return null;
+  return (
+    <>
+      {hasStorageFailure && (
+        <View style={styles.notice}>
+          <StorageFailureNotice />
+        </View>
+      )}
+      <View style={styles.questionArea}>
+        <Entrance key={questionNumber} effect="advance" durationMs={ENTRY_DURATION_MS} style={styles.question}>
+          {question.step === 3 ? (
+            <SpellingQuestion question={question} answer={answer} onAnswer={onAnswer} onPostpone={onNext} />
+          ) : (
+            <ChoiceQuestion question={question} answer={answer} onAnswer={onAnswer} />
+          )}
+        </Entrance>
+      </View>
+      {answer ? (
+        <FeedbackPanel
+          question={question}
+          answer={answer}
+          isLast={queue.length === 0 && !isRequeuePending(session)}
+          onNext={onNext}
+        />
+      ) : (
+        <NextButtonSpacer />
+      )}
+    </>
+  );
+}
+
+/** Keeps answer controls out of the area that the Next button has just left. */
+function NextButtonSpacer() {
+  const { fontScale } = useWindowDimensions();
+  const bottomPadding = useBottomPadding();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const buttonHeight = Math.max(sizes.control, textVariants.subheading.lineHeight * fontScale + 2 * spacing.sm);
+  return isKeyboardVisible ? null : <View style={{ height: buttonHeight + sizes.buttonShadow + bottomPadding }} />;
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  questionArea: { flex: 1, overflow: 'hidden' },
+  question: { flex: 1 },
+});
