@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, type ScrollView, type TextInputProps, View } from 'react-native';
+import { Platform, ScrollView, type TextInputProps, View } from 'react-native';
 
 import { compareSpelling, normalizeSpelling } from '../../domain/spelling';
 import { createStylesHook, fontFamilies, radii, sizes, spacing, textVariants } from '../../theme';
-import { Button, ScreenScrollView, TextButton, TextField } from '../ui';
+import { Button, TextButton, TextField } from '../ui';
 import type { QuestionProps } from './ChoiceQuestion';
 import { SpellingPrompt } from './SpellingPrompt';
 import { SpellingText } from './SpellingText';
@@ -50,7 +50,12 @@ export function SpellingQuestion({
   }
 
   return (
-    <ScreenScrollView ref={scrollViewRef} onLayout={revealField} contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      ref={scrollViewRef}
+      onLayout={revealField}
+      contentContainerStyle={styles.content}
+    >
       <SpellingPrompt word={word} />
       {answer?.response && (
         <View style={[styles.result, answer.isCorrect ? styles.correct : styles.wrong]}>
@@ -91,12 +96,12 @@ export function SpellingQuestion({
           </View>
         </>
       )}
-    </ScreenScrollView>
+    </ScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  content: { paddingBottom: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   input: { fontFamily: fontFamilies.serifSemiBold, fontSize: textVariants.serifSubheading.fontSize },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   checkButton: { flexGrow: 1 },

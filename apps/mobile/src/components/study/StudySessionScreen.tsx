@@ -40,7 +40,11 @@ function Session({ source, onContinue, onHomePress }: SessionProps) {
 
   if (session.wordCount === 0) {
     return (
-      <EmptyState icon={Layers} title={t('session.empty')} action={{ label: t('summary.home'), onPress: onHomePress }} />
+      <EmptyState
+        icon={Layers}
+        title={t('session.empty')}
+        action={{ label: t('summary.home'), onPress: onHomePress }}
+      />
     );
   }
   if (isFinished) {

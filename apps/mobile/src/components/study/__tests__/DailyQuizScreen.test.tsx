@@ -1,0 +1,178 @@
+import { FixtureError } from '@genba/dev/fixtureApi/FixtureServer';
+import { createServer } from '@genba/dev/testing/createDevice';
+import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  answerCorrectly,
+  createStudyServer,
+  leaveFeedback,
+  pressButton,
+  queryHeading,
+  queryHome,
+  renderSession,
+  WAITING_FIELDS,
+  waitForEntry,
+  words,
+} from './studyHelpers';
+
+const DAY_MS = 24 * 3_600_000;
+const DUE_SETTINGS = { dailyQuizLastDate: '2027-01-09' };
+
+const createDueServer = () => createServer({ settings: DUE_SETTINGS });
+const queryQuiz = () => queryHeading('Daily Quiz');
+
+async function signIn(server) {
+  await renderApp({ server, isSignedIn: false });
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'learner@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'long enough');
+  await pressButton('Sign in');
+  await waitForEntry();
+}
+
+async function returnToForeground({ setAppState, advanceClock }, elapsedMs) {
+  await setAppState('background');
+  await advanceClock(elapsedMs);
+  await setAppState('active');
+}
+
+async function tapReminder({ services }) {
+  await act(async () => services.reminders.fireOpen());
+  await advanceTimers(0);
+}
+
+describe('the quiz', () => {
+  test('it opens at launch with five questions, offline too', async () => {
+    const server = createDueServer();
+    await renderApp({ server, configureServices: () => (server.isReachable = false) });
+    expect(screen.getByText('1 / 5')).toBeOnTheScreen();
+  });
+
+  test('a wrong answer counts and is not requeued', async () => {
+    const { server } = await renderApp({ server: createStudyServer([{}], DUE_SETTINGS) });
+    await waitForEntry();
+    await pressButton('I don’t know');
+    await leaveFeedback();
+    await pressButton('Finish');
+    expect(queryHome()).toBeOnTheScreen();
+    expect(server.tables.progress[words[0].id]).toMatchObject({ phase: 'studying', wrongCount: 1 });
+  });
+
+  test('it counts as done when its summary appears', async () => {
+    const { relaunchApp } = await renderApp({ server: createStudyServer([{}], DUE_SETTINGS) });
+    await waitForEntry();
+    await answerCorrectly(words[0]);
+    await relaunchApp();
+    expect(queryHome()).toBeOnTheScreen();
+  });
+
+  test('Skip goes to Home and records the date', async () => {
+    const { server } = await renderApp({ server: createDueServer() });
+    await pressButton('Skip');
+    expect(queryHome()).toBeOnTheScreen();
+    expect(server.settings.dailyQuizLastDate).toBe('2027-01-10');
+  });
+
+  test('an unfinished quiz opens again at the next launch', async () => {
+    const { relaunchApp } = await renderApp({ server: createDueServer() });
+    await relaunchApp();
+    expect(queryQuiz()).toBeOnTheScreen();
+  });
+
+  test('without questions the launch goes to Home', async () => {
+    await renderApp({ server: createStudyServer([WAITING_FIELDS], DUE_SETTINGS) });
+    expect(queryHome()).toBeOnTheScreen();
+  });
+});
+
+describe('after sign-in', () => {
+  test('it waits for the content', async () => {
+    const server = createDueServer();
+    let releaseContent;
+    const contentGate = new Promise((resolve) => (releaseContent = resolve));
+    server.handlers['GET /content'] = ({ params }) => contentGate.then(() => server.getContent(params));
+    await signIn(server);
+    expect(queryQuiz()).toBeOnTheScreen();
+    releaseContent();
+    await waitForEntry();
+    expect(screen.getByText('1 / 5')).toBeOnTheScreen();
+  });
+
+  test('a failed download can be retried', async () => {
+    const server = createDueServer();
+    const contentHandler = server.handlers['GET /content'];
+    server.handlers['GET /content'] = () => {
+      throw new FixtureError(503, 'service_unavailable');
+    };
+    await signIn(server);
+    server.handlers['GET /content'] = contentHandler;
+    await pressButton('Retry');
+    await waitForEntry();
+    expect(screen.getByText('1 / 5')).toBeOnTheScreen();
+  });
+
+  test('content without questions leads to Home', async () => {
+    await signIn(createStudyServer([WAITING_FIELDS], DUE_SETTINGS));
+    expect(queryHome()).toBeOnTheScreen();
+  });
+
+  test('it does not follow the first Industry Picker', async () => {
+    await signIn(createServer({ settings: { selectedIndustryIds: [], dailyQuizLastDate: null } }));
+    fireEvent.press(screen.getByRole('checkbox', { name: /Hotels/ }));
+    await pressButton(/^Start/);
+    await waitForEntry();
+    expect(queryHome()).toBeOnTheScreen();
+  });
+});
+
+describe('return to the foreground', () => {
+  test('on a new day it opens', async () => {
+    await returnToForeground(await renderApp(), DAY_MS);
+    expect(queryQuiz()).toBeOnTheScreen();
+  });
+
+  test('on the same day it does not open', async () => {
+    await returnToForeground(await renderApp(), 60_000);
+    expect(queryHome()).toBeOnTheScreen();
+  });
+
+  test('during a session it is deferred to the next return', async () => {
+    const app = await renderSession(createServer());
+    await returnToForeground(app, DAY_MS);
+    expect(queryQuiz()).toBeNull();
+    await pressButton('Close');
+    await returnToForeground(app, 60_000);
+    expect(queryQuiz()).toBeOnTheScreen();
+  });
+});
+
+describe('a reminder tap', () => {
+  test('opens it even if it was done today', async () => {
+    await tapReminder(await renderApp());
+    expect(queryQuiz()).toBeOnTheScreen();
+  });
+
+  test('opens it on a cold start', async () => {
+    await renderApp({ configureServices: (services) => services.reminders.fireOpen() });
+    expect(queryQuiz()).toBeOnTheScreen();
+  });
+
+  test('opens no second quiz above an open one', async () => {
+    await tapReminder(await renderApp({ server: createDueServer() }));
+    await pressButton('Skip');
+    expect(queryHome()).toBeOnTheScreen();
+  });
+
+  test('replaces an open session, so Skip leads to Home', async () => {
+    await tapReminder(await renderSession(createServer()));
+    await pressButton('Skip');
+    expect(queryHome()).toBeOnTheScreen();
+  });
+
+  test('leads to Home when there are no questions', async () => {
+    const app = await renderApp({ server: createStudyServer([WAITING_FIELDS]) });
+    await pressButton('Study Hotels');
+    await tapReminder(app);
+    expect(queryHome()).toBeOnTheScreen();
+  });
+});
