@@ -9,16 +9,16 @@ from sqlalchemy.exc import OperationalError
 
 from dev import databases
 from dev.app import configure_dev_logging, create_dev_context
+from dev.content_seed import seed_content_if_changed
 from dev.logins import seed_test_logins
-from dev.mailbox import create_mailbox_table
 from dev.settings import DevSettings
-from genba.catalogue_files import CatalogueFileError, read_catalogue
+from dev.tables import create_dev_tables
 from genba.commands.environment import exit_with_error, load_settings
+from genba.commands.validation import exit_on_file_error
 from genba.config import CONTENT_DIRECTORY
 from genba.database import create_database_engine, create_session_factory, parse_database_url
 from genba.main import run_api_server
 from genba.schema_migration import upgrade_schema
-from genba.services.catalogue_seed import seed_catalogue
 from genba.workers.scheduler import run_worker
 
 app = typer.Typer(help="The server with stand-ins.", no_args_is_help=True, pretty_exceptions_enable=False)
@@ -42,15 +42,10 @@ def prepare_database(content_directory: Path = CONTENT_DIRECTORY) -> None:
     database_url = load_settings(DevSettings).database_url
     with _exit_if_unreachable(database_url):
         databases.create_database_if_missing(database_url)
-    try:
-        catalogue = read_catalogue(content_directory)
-    except CatalogueFileError as error:
-        exit_with_error(str(error))
-
-    with create_session_factory(create_database_engine(database_url)).begin() as session:
+    with exit_on_file_error(), create_session_factory(create_database_engine(database_url)).begin() as session:
         upgrade_schema(session.connection())
-        create_mailbox_table(session.connection())
-        seed_catalogue(session, catalogue)
+        create_dev_tables(session.connection())
+        seed_content_if_changed(session, content_directory)
         seed_test_logins(session)
     typer.echo("The database is ready. Test logins are in dev/test-logins.json.")
 

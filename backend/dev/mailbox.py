@@ -2,19 +2,16 @@
 
 import structlog
 from fastapi import APIRouter
-from sqlalchemy import Column, Connection, Integer, MetaData, Table, Text, insert, select
-from sqlalchemy.schema import CreateSchema
+from sqlalchemy import Column, Integer, Table, Text, insert, select
 
+from dev.tables import metadata
 from genba.database import SessionFactory
 from genba.routes.dependencies import Context
 from genba.schemas.auth import Email
 
-# A schema of its own keeps the table out of Alembic's comparison with the models.
-SCHEMA_NAME = "dev"
-
 _mails = Table(
     "mails",
-    MetaData(schema=SCHEMA_NAME),
+    metadata,
     Column("id", Integer, primary_key=True),
     Column("recipient", Text),
     Column("subject", Text),
@@ -23,11 +20,6 @@ _mails = Table(
 
 router = APIRouter()
 logger = structlog.get_logger()
-
-
-def create_mailbox_table(connection: Connection) -> None:
-    connection.execute(CreateSchema(SCHEMA_NAME, if_not_exists=True))
-    _mails.create(connection, checkfirst=True)
 
 
 class MailboxSender:

@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 from sqlalchemy import select, text
 
-from genba.catalogue_files import read_catalogue
+from genba.catalogue_files import CatalogueFileError, read_catalogue
 from genba.models import Base, Unit, Word
 from genba.services.catalogue_drafts import WordDraft
 from genba.services.catalogue_items import save_words
@@ -115,3 +115,16 @@ def test_a_unit_that_an_editor_removed_gets_no_words(seed_words, session_factory
     seed_words(VACANCY, DEPOSIT, INVOICE)
 
     assert set(list_live_words(session_factory)) == {"invoice"}
+
+
+def test_a_word_with_a_blocking_problem_stops_the_seeding(seed_words, session_factory):
+    with pytest.raises(CatalogueFileError, match=r"words\.csv, row 3, column headword: headword must contain a letter"):
+        seed_words(VACANCY, INVOICE.replace("invoice,", "???,"))
+
+    assert list_live_words(session_factory) == {}
+
+
+def test_a_word_with_only_a_warning_is_seeded(seed_words, session_factory):
+    seed_words(VACANCY.replace("one vacancy", "one room"))
+
+    assert set(list_live_words(session_factory)) == {"vacancy"}

@@ -44,6 +44,17 @@ def test_the_premium_login_has_its_history_once_after_repeated_preparation(dev_c
     assert len({event["localDate"] for event in data["events"]}) > 40
 
 
+def test_preparing_again_seeds_a_changed_content_file(dev_client, prepare_database, tmp_path):
+    path = tmp_path / "industries.yaml"
+    changed_text = path.read_text().replace("name_en: Hotels", "name_en: Lodging")
+    path.unlink()
+    path.write_text(changed_text)
+
+    prepare_database()
+
+    assert any(item["nameEn"].startswith("Lodging") for item in dev_client.get("/industries").json()["industries"])
+
+
 def test_the_mailbox_lists_mail_newest_first(dev_client):
     email = LOGINS["free"]["email"]
     for language in ("ja", "en"):

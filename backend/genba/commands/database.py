@@ -7,9 +7,11 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy import select
 
-from genba.catalogue_files import CatalogueFileError, read_catalogue
+from genba.catalogue_files import read_catalogue
 from genba.commands.environment import exit_with_error, open_session
+from genba.commands.validation import exit_on_file_error
 from genba.config import CONTENT_DIRECTORY
+from genba.garbage_collection import tune_garbage_collector
 from genba.models import User
 from genba.schema_migration import check_migrations, upgrade_schema
 from genba.schemas.auth import SignupRequest
@@ -40,12 +42,9 @@ def seed_content(
     content_directory: Annotated[Path, typer.Option(exists=True, file_okay=False)] = CONTENT_DIRECTORY,
 ) -> None:
     """Load the content files. Rows that an editor changed or removed are left as they are."""
-    try:
-        catalogue = read_catalogue(content_directory)
-    except CatalogueFileError as error:
-        exit_with_error(str(error))
-    with open_session() as session:
-        has_changes = seed_catalogue(session, catalogue)
+    tune_garbage_collector()
+    with exit_on_file_error(), open_session() as session:
+        has_changes = seed_catalogue(session, read_catalogue(content_directory))
     typer.echo("Content updated." if has_changes else "Content is up to date.")
 
 

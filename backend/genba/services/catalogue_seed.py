@@ -1,13 +1,15 @@
 """Loads the bundled content files. Rows that an editor has changed or removed are left as they are."""
 
 from collections.abc import Callable, Sequence
+from dataclasses import replace
 from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from genba.catalogue_files import Catalogue, IndustryRecord, WordRecord
+from genba.catalogue_files import Catalogue, CatalogueFileError, IndustryRecord, WordRecord
+from genba.catalogue_files.word_rules import validate_word_list
 from genba.models import Article, ContentItem, Dialogue, Industry, PartOfSpeech, Unit, Word
 from genba.services import catalogue_items
 from genba.services.catalogue_drafts import (
@@ -27,8 +29,14 @@ SeedDraft = TypeVar("SeedDraft", bound=ItemDraft)
 
 
 def seed_catalogue(session: Session, catalogue: Catalogue) -> bool:
-    """Make the unedited rows equal the files, and return whether anything changed. The caller commits."""
+    """Make the unedited rows equal the files, and return whether anything changed. The caller commits.
+
+    Raises:
+        CatalogueFileError: A word has a problem that `word_rules` marks as blocking. Nothing is written.
+    """
     industries = catalogue.industries
+    for industry in industries:
+        _check_words(industry.words)
     units = [draft for industry in industries for draft in _list_unit_drafts(industry)]
     words = [_build_word_draft(word) for industry in industries for word in industry.words]
     dialogues = [draft for industry in industries for draft in _list_dialogue_drafts(industry)]
@@ -50,6 +58,13 @@ def seed_catalogue(session: Session, catalogue: Catalogue) -> bool:
 
         dictionary = seed_dictionary(session, catalogue.dictionary_entries)
     return write.has_changes or dictionary.written_count + dictionary.removed_count > 0
+
+
+def _check_words(words: Sequence[WordRecord]) -> None:
+    # No blocking problem depends on which words are free.
+    for index, problem in validate_word_list(free_words=[], paid_words=words):
+        if problem.is_blocking:
+            raise CatalogueFileError(replace(words[index].location, column=problem.column), problem.message)
 
 
 def _seed_industries(write: CatalogueWrite, industries: Sequence[IndustryRecord]) -> None:

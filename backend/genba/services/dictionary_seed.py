@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session
 from genba.catalogue_files import DictionaryRecord
 from genba.catalogue_files.identifiers import derive_dictionary_entry_id
 from genba.models.dictionary import DictionaryEntry, DictionarySource
+from genba.services.json_rows import build_json_rows_table, encode_json_rows
 from genba.text.inflection import generate_forms
 
 BATCH_SIZE = 1000
@@ -24,7 +25,9 @@ _SEEDED_COLUMNS = (
     DictionaryEntry.forms,
 )
 _IS_UNEDITED = DictionaryEntry.edited_at.is_(None)
-_INSERT = insert(DictionaryEntry).values(updated_at=func.now())
+_INSERTED_NAMES = ("id", "source", "headword", "part_of_speech", *(column.key for column in _SEEDED_COLUMNS))
+_ROWS = build_json_rows_table(DictionaryEntry.__table__.c[name] for name in _INSERTED_NAMES)
+_INSERT = insert(DictionaryEntry).from_select([*_INSERTED_NAMES, "updated_at"], select(_ROWS, func.now()))
 _UPSERT = _INSERT.on_conflict_do_update(
     index_elements=[DictionaryEntry.id],
     set_={column.key: _INSERT.excluded[column.key] for column in (*_SEEDED_COLUMNS, DictionaryEntry.updated_at)},
@@ -64,7 +67,7 @@ def seed_dictionary(
         batch = rows[start : start + BATCH_SIZE]
         changed_rows = [row for row in batch if _needs_write(row, stored_row_by_id.get(row["id"]))]
         if changed_rows:
-            connection.execute(_UPSERT, changed_rows)
+            connection.execute(_UPSERT, encode_json_rows(changed_rows))
         written_count += len(changed_rows)
         report_progress(len(batch))
 

@@ -12,8 +12,12 @@ from sqlalchemy.orm import Session, selectinload
 
 from genba.integrations.speech import Voice
 from genba.models import ContentItem, Dialogue, DialogueLine, SpeechClip, Word
+from genba.services.json_rows import build_json_rows_table, encode_json_rows
 from genba.services.media import generate_media_id
 from genba.services.speech_text import Pronunciations, to_speakable_text
+
+_NEW_CLIPS = build_json_rows_table(SpeechClip.__table__.c[name] for name in ("id", "digest", "voice", "text"))
+_INSERT_CLIPS = insert(SpeechClip).from_select(_NEW_CLIPS.c.keys(), select(_NEW_CLIPS))
 
 
 class _Utterance(NamedTuple):
@@ -68,7 +72,7 @@ def _get_or_create_clip_ids(session: Session, utterances: list[_Utterance]) -> d
             clip_ids[utterance] = generate_media_id()
             new_clips.append({"id": clip_ids[utterance], "digest": digest, **utterance._asdict()})
     if new_clips:
-        session.execute(insert(SpeechClip), new_clips)
+        session.connection().execute(_INSERT_CLIPS, encode_json_rows(new_clips))
     return clip_ids
 
 

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import Connection, Insert, Select, or_, update
 from sqlalchemy.orm import Session
 
@@ -14,6 +13,7 @@ from genba.schemas.base import ApiModel
 from genba.schemas.sync import RejectedRow, SyncCollection, SyncRequest, SyncResponse, WordProgress
 from genba.schemas.users import UserSettingsPatch
 from genba.services import sync_statements as statements
+from genba.services.json_rows import encode_json_rows
 from genba.services.live_events import LiveEvent, publish_event
 
 # A page ends with the revision that contains this row, so it can exceed the number by one request's rows.
@@ -82,7 +82,7 @@ def _merge_rows(
     """Return whether any stored row changed."""
     if not rows:
         return False
-    parameters = {"user_id": user_id, "revision": revision, "rows": to_json(rows, by_alias=False).decode()}
+    parameters = {"user_id": user_id, "revision": revision, **encode_json_rows(rows)}
     return connection.execute(statement, parameters).rowcount > 0
 
 

@@ -9,11 +9,8 @@ from sqlalchemy import (
     ColumnElement,
     Insert,
     Select,
-    Text,
     Uuid,
     bindparam,
-    cast,
-    column,
     exists,
     func,
     literal_column,
@@ -22,10 +19,11 @@ from sqlalchemy import (
     union_all,
     update,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, JSON, distinct_on, insert
+from sqlalchemy.dialects.postgresql import ARRAY, distinct_on, insert
 
 from genba.models import Bookmark, StudyEvent, SyncedRow, User, Word, WordProgress
 from genba.schemas.users import UserSettings
+from genba.services.json_rows import build_json_rows_table
 
 Columns = ColumnCollection[str, Any]
 MergeKey = Callable[[Columns], list[ColumnElement[Any]]]
@@ -64,11 +62,7 @@ def _build_merge(model: type[SyncedRow], id_name: str, build_merge_key: MergeKey
     """Store each row of the JSON array `rows` whose merge key is greater than that of the stored row."""
     client_columns = _list_client_columns(model)
     names = [client_column.name for client_column in client_columns]
-    pushed = (
-        func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
-        .table_valued(*(column(client_column.name, client_column.type) for client_column in client_columns))
-        .render_derived(name="pushed", with_types=True)
-    )
+    pushed = build_json_rows_table(client_columns)
     # ON CONFLICT cannot update a row twice, so rows with one id are first reduced to the greatest.
     greatest_rows = (
         select(_USER_ID, bindparam("revision", type_=BigInteger), *pushed.c)
