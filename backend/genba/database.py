@@ -1,11 +1,19 @@
 """Connections to PostgreSQL."""
 
+from typing import Any
+
 from sqlalchemy import URL, Engine, create_engine, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 SessionFactory = sessionmaker[Session]
 
-CONNECT_TIMEOUT_SECONDS = 5
+# libpq's parameters. With the system defaults, a connection to a host that vanished blocks for up to two hours.
+CONNECTION_TIMEOUTS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "tcp_user_timeout": 60_000,
+}
 
 
 def parse_database_url(database_url: str | URL) -> URL:
@@ -21,7 +29,7 @@ def create_database_engine(database_url: str | URL, pool_size: int = 5) -> Engin
         pool_pre_ping=True,
         # Bound parameters hold password hashes and learners' text, and exception messages are logged.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={**CONNECTION_TIMEOUTS, "options": "-c timezone=UTC"},
     )
 
 

@@ -19,6 +19,8 @@ from genba.schema_migration import upgrade_schema
 from tests.support.catalogue import create_sample_catalogue
 from tests.support.fakes import FakeSynthesizer, RecordingMailSender
 from tests.support.learners import sign_up
+from tests.support.smtp_server import SmtpServer
+from tests.support.socket_servers import run_in_thread
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -141,3 +143,9 @@ def premium_learner(client):
 @pytest.fixture
 def catalogue(session_factory):
     return create_sample_catalogue(session_factory)
+
+
+@pytest.fixture
+def smtp_server():
+    with run_in_thread(SmtpServer()) as server:
+        yield server

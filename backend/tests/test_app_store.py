@@ -16,6 +16,7 @@ from genba.models import Store
 from genba.schemas.base import format_timestamp
 from genba.workers.tasks import refresh_subscriptions
 from tests.support.learners import get_error
+from tests.support.malformed_tokens import MALFORMED_TOKENS
 from tests.support.signing import CertificateChain, encode_private_key, generate_ec_key
 
 APP = {"bundleId": "com.example.genba", "environment": "Production"}
@@ -259,3 +260,9 @@ def test_the_worker_finds_a_renewal_whose_notification_was_lost(context, learner
 
 def test_an_unconfigured_store_is_unavailable(learner):
     assert get_error(learner.verify_receipt("google", "token")) == (503, "store_unavailable")
+
+
+def test_a_malformed_receipt_is_refused(learner):
+    errors = {get_error(learner.verify_receipt("apple", token)) for token in MALFORMED_TOKENS}
+
+    assert errors == {(400, "invalid_receipt")}

@@ -15,6 +15,7 @@ from genba.config import AppleSignInSettings
 from genba.integrations.apple_sign_in import AppleIdClient
 from genba.workers.tasks import revoke_apple_tokens
 from tests.support.learners import Learner, get_error
+from tests.support.malformed_tokens import MALFORMED_TOKENS
 from tests.support.signing import build_key_set, encode_private_key, generate_ec_key, sign_rs256
 
 APPLE_URL = "https://appleid.apple.com"
@@ -173,3 +174,9 @@ def test_deletion_succeeds_during_an_outage_and_the_token_is_revoked_once_afterw
         revoke_apple_tokens(context)
 
     assert apple_api.revoked_tokens == ["refresh-of-001"]
+
+
+def test_a_malformed_token_is_refused(client):
+    bodies = [build_request() | {"identityToken": token} for token in MALFORMED_TOKENS]
+
+    assert {get_error(client.post("/auth/apple", json=body)) for body in bodies} == {(401, "invalid_credentials")}

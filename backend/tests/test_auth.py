@@ -4,6 +4,7 @@ from uuid import uuid4
 import jwt
 import pytest
 import time_machine
+from fastapi.testclient import TestClient
 
 from genba.clock import get_current_time
 from tests.support.learners import PASSWORD, get_error, get_invalid_fields, log_in, sign_up
@@ -119,6 +120,24 @@ def test_signups_are_limited_per_address(client, settings, learner):
     response = client.post("/auth/signup", json={"email": "new@example.com", "password": PASSWORD})
 
     assert get_error(response) == (429, "rate_limited")
+
+
+@pytest.mark.parametrize(
+    ("first_host", "second_host", "expected_status"),
+    [
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", 401),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 401),
+    ],
+    ids=["one IPv6 /64", "two IPv6 /64", "two IPv4-mapped addresses"],
+)
+def test_an_ipv6_subnet_counts_as_one_address(client, settings, first_host, second_host, expected_status):
+    settings.auth_requests_per_address_per_hour = 1
+    post_login(TestClient(client.app, client=(first_host, 1)), "user@example.com", PASSWORD)
+
+    response = post_login(TestClient(client.app, client=(second_host, 1)), "user@example.com", PASSWORD)
+
+    assert response.status_code == expected_status
 
 
 def test_logins_for_different_emails_are_limited_per_address(client, settings):

@@ -35,4 +35,9 @@ class SmtpMailSender:
                 connection.starttls(context=ssl.create_default_context())
             if self.settings.username:
                 connection.login(self.settings.username, self.settings.password.get_secret_value())
-            connection.send_message(message)
+            try:
+                connection.send_message(message)
+            except smtplib.SMTPRecipientsRefused as error:
+                # The original error holds the learner's address, and the worker logs what it catches.
+                [(status_code, _)] = error.recipients.values()
+                raise smtplib.SMTPResponseException(status_code, "The recipient was refused.") from None

@@ -1,5 +1,6 @@
 """Dependencies shared by the routes."""
 
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -9,6 +10,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from genba.context import AppContext
 from genba.errors import UnauthorizedError
 from genba.services.sessions import AuthenticatedUser, authenticate_token
+
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 _bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -20,7 +23,13 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 
 
 async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    """Return the client's key for rate limits. An IPv6 subscriber controls a whole /64, which counts as one address."""
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False))
 
 
 async def get_bearer_token(

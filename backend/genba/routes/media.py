@@ -32,7 +32,7 @@ async def get_audio(context: Context, kind: MediaKind, media_id: str) -> FileRes
             raise NotFoundError("The audio file does not exist.")
         try:
             await to_thread.run_sync(synthesize_clip, context, media_id, limiter=_synthesis_limiter)
-        except SynthesisError as error:
+        except (SynthesisError, OSError) as error:
             logger.exception("synthesis_failed")
             raise ServiceUnavailableError("The audio could not be synthesised.") from error
     return FileResponse(path, media_type="audio/mpeg", headers={"Cache-Control": "public, max-age=31536000, immutable"})

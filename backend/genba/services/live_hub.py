@@ -9,11 +9,10 @@ from uuid import UUID
 import psycopg
 import structlog
 
-from genba.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
+from genba.database import CONNECTION_TIMEOUTS, parse_database_url
 from genba.services.live_events import CHANNEL, LiveEvent, parse_event
 
 RECONNECT_DELAY_SECONDS = 1
-KEEPALIVE_IDLE_SECONDS = 30
 
 logger = structlog.get_logger()
 
@@ -83,10 +82,7 @@ class LiveHub:
 
     async def _listen(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._connection_url,
-            autocommit=True,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            keepalives_idle=KEEPALIVE_IDLE_SECONDS,
+            self._connection_url, autocommit=True, **CONNECTION_TIMEOUTS
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             self._has_tried_connecting.set()

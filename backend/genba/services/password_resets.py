@@ -4,7 +4,7 @@ import hmac
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from genba.clock import get_current_time
@@ -58,8 +58,10 @@ def request_password_reset(context: AppContext, email: str, language: Language) 
         session.merge(
             PasswordReset(user_id=user.id, code_digest=code_digest, failed_attempt_count=0, expires_at=expires_at)
         )
-        # An unsent mail holds a code that this one has replaced.
-        session.execute(delete(OutboxMail).where(OutboxMail.user_id == user.id))
+        # An unsent mail holds a code that this one has replaced. A mail that a worker is sending is skipped: waiting
+        # for its lock would hold the user's lock, and block their syncs, until the SMTP timeout.
+        unsent_ids = select(OutboxMail.id).where(OutboxMail.user_id == user.id).with_for_update(skip_locked=True)
+        session.execute(delete(OutboxMail).where(OutboxMail.id.in_(unsent_ids)))
         session.add(
             OutboxMail(
                 user_id=user.id,
