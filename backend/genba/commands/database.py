@@ -18,6 +18,7 @@ from genba.schemas.auth import SignupRequest
 from genba.services.account_deletion import delete_account
 from genba.services.catalogue_seed import seed_catalogue
 from genba.services.editors import save_editor
+from genba.services.restore import mark_restored
 
 commands = typer.Typer()
 
@@ -46,6 +47,14 @@ def seed_content(
     with exit_on_file_error(), open_session() as session:
         has_changes = seed_catalogue(session, read_catalogue(content_directory))
     typer.echo("Content updated." if has_changes else "Content is up to date.")
+
+
+@commands.command("mark-restored")
+def mark_database_restored() -> None:
+    """Run after restoring a backup and before starting the API, so that devices send back what the backup lacks."""
+    with open_session() as session:
+        mark_restored(session)
+    typer.echo("The database is marked as restored.")
 
 
 @commands.command()

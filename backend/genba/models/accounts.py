@@ -1,9 +1,11 @@
 """Learners, editors and their credentials."""
 
 import uuid
+from collections.abc import Sequence
 from datetime import date, datetime
 
 from sqlalchemy import BigInteger, ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import INT8MULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
 from genba.clock import get_current_time
@@ -33,6 +35,8 @@ class User(Base):
     # The sync cursor. It is incremented under this row's lock, and never 0, which means "nothing pulled yet".
     revision: Mapped[int] = mapped_column(BigInteger, default=1)
     settings_revision: Mapped[int] = mapped_column(BigInteger, default=1)
+    # The revisions that `mark-restored` skipped. A device whose cursor is among them holds data that the server lost.
+    lost_revisions: Mapped[Sequence[Range[int]]] = mapped_column(INT8MULTIRANGE, server_default="{}")
 
 
 class AuthSession(Base):

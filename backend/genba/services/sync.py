@@ -28,7 +28,7 @@ def sync_learner_data(session: Session, user_id: UUID, request: SyncRequest) -> 
     user = connection.execute(select_user, {"user_id": user_id}).first()
     if user is None:
         raise AccountDeletedError
-    is_cursor_ahead = request.cursor > user.revision
+    is_cursor_ahead = request.cursor > user.revision or any(request.cursor in gap for gap in user.lost_revisions)
     cursor = 0 if is_cursor_ahead else request.cursor
 
     known_progress, unknown_word_rejections = _partition_by_known_word(connection, request.progress)

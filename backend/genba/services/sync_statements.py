@@ -107,7 +107,9 @@ SELECT_BOOKMARKS = _build_page_select(Bookmark)
 SELECT_EVENTS = _build_page_select(StudyEvent)
 SELECT_PAGE_END = _build_page_end_select()
 
-SELECT_USER = select(User.revision, User.settings_revision, User.premium_until).where(User.id == _USER_ID)
+SELECT_USER = select(User.revision, User.settings_revision, User.lost_revisions, User.premium_until).where(
+    User.id == _USER_ID
+)
 LOCK_USER = SELECT_USER.with_for_update(key_share=True)
 UPDATE_REVISION = update(User).where(User.id == _USER_ID).values(revision=bindparam("next_revision"))
 SELECT_SETTINGS = select(*(getattr(User, name) for name in UserSettings.model_fields)).where(User.id == _USER_ID)
