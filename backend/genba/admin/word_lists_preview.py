@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from genba.services.word_lists.plan import ImportPlan, RowStatus
+from genba.services.word_lists.validation import list_warnings
 
 PAGE_SIZE = 50
 
@@ -37,7 +38,7 @@ class PreviewPage:
 def build_preview_page(plan: ImportPlan, tab: PreviewTab | None, page_number: int) -> PreviewPage:
     items_by_tab: dict[PreviewTab, Sequence[object]] = {
         PreviewTab.ERRORS: plan.errors,
-        PreviewTab.WARNINGS: plan.warnings,
+        PreviewTab.WARNINGS: list_warnings(plan),
         PreviewTab.MISSING: plan.missing_words,
         **{PreviewTab(status): plan.list_words(status) for status in RowStatus},
     }

@@ -80,10 +80,17 @@ class WordProblem:
 
 def validate_word(word: WordFields) -> list[WordProblem]:
     """Return the problems that `word` has regardless of its list."""
-    if count_tokens(word.headword) == 0:
-        message = "headword must contain a letter or digit"
-        return [WordProblem(WordProblemCode.HEADWORD_MISSING, "headword", message)]
-    return [*_check_fields(word), *_check_speech(word), *_check_example(word)]
+    return list(_check_headword_presence(word)) or [*_check_fields(word), *_check_speech(word), *_check_example(word)]
+
+
+def list_blocking_problems(words: Sequence[WordFields]) -> list[tuple[int, WordProblem]]:
+    """Return the blocking problems of `validate_word_list` by index, without running its slower rules."""
+    problems = [
+        (index, problem)
+        for index, word in enumerate(words)
+        for problem in list(_check_headword_presence(word)) or _check_fields(word)
+    ]
+    return [(index, problem) for index, problem in [*problems, *_check_duplicates(words)] if problem.is_blocking]
 
 
 def validate_word_list(
@@ -101,6 +108,11 @@ def validate_word_list(
         *_check_distractors(free_words, WordProblemCode.TOO_FEW_FREE_DISTRACTORS, "free words"),
     ]
     return sorted(problems, key=lambda indexed_problem: indexed_problem[0])
+
+
+def _check_headword_presence(word: WordFields) -> Iterator[WordProblem]:
+    if count_tokens(word.headword) == 0:
+        yield WordProblem(WordProblemCode.HEADWORD_MISSING, "headword", "headword must contain a letter or digit")
 
 
 def _check_fields(word: WordFields) -> Iterator[WordProblem]:

@@ -22,6 +22,7 @@ from genba.services.word_lists.planning import plan_import
 from genba.services.word_lists.problems import WordListFileError
 from genba.services.word_lists.reader import WordList, read_word_list
 from genba.services.word_lists.stored_list import get_word_list_industry
+from genba.services.word_lists.validation import list_warnings
 
 IndustrySlug = Annotated[str, typer.Argument(help="The industry's slug, such as hotels.")]
 
@@ -48,10 +49,11 @@ def import_words(
         if plan.errors:
             exit_with_error("\n".join(describe_problem(error, translate) for error in plan.errors))
         lines = list(_describe_plan(plan, translate))
+        warnings = list_warnings(plan)
         summary = summarize_plan(plan, translate, remove_missing=remove_missing)
         if not dry_run:
             apply_import(write, industry.id, plan, remove_missing=remove_missing)
-    for warning in plan.warnings:
+    for warning in warnings:
         typer.echo(f"{translate('word_lists.tabs.warnings')}: {describe_problem(warning, translate)}", err=True)
     result = translate("word_lists.previewed" if dry_run else "word_lists.imported", summary=summary)
     typer.echo("\n".join([*lines, result]))

@@ -4,7 +4,9 @@ The app implements the same rule; `test-cases/tokens.json` tests both implementa
 """
 
 import re
+from functools import lru_cache
 
+_CACHED_TOKEN_COUNT = 16_384
 _SEPARATOR_PATTERN = re.compile(r"[\s\N{EM DASH}\N{EN DASH}]+")
 # Spans a string from its first letter or digit to its last.
 _ALPHANUMERIC_SPAN_PATTERN = re.compile(r"[^\W_](?:.*[^\W_])?")
@@ -21,12 +23,14 @@ def count_tokens(text: str) -> int:
     return len(split_tokens(text))
 
 
+@lru_cache(maxsize=_CACHED_TOKEN_COUNT)
 def strip_punctuation(token: str) -> str:
     """Remove everything before the first letter or digit of `token` and after its last."""
     match = _ALPHANUMERIC_SPAN_PATTERN.search(token)
     return match.group() if match else ""
 
 
+@lru_cache(maxsize=_CACHED_TOKEN_COUNT)
 def normalize_token(token: str) -> str:
     """Return the look-up form of `token`: lower case, straight apostrophes, no outer punctuation.
 

@@ -5,6 +5,7 @@ import pytest
 from genba.models import Unit, Word
 from genba.services.catalogue_removal import remove_items
 from genba.services.word_lists.planning import DEFAULT_UNIT_TITLE
+from genba.services.word_lists.validation import list_warnings
 from tests.support.catalogue import change_item, edit_catalogue
 from tests.support.word_lists import import_file, list_problems, load_live_words
 
@@ -131,5 +132,5 @@ def test_a_missing_meanings_column_is_reported_once(import_hotels):
 
 def test_a_warning_does_not_prevent_the_import(import_hotels, session_factory):
     plan = import_hotels("word,meaning\nADR,平均客室単価")
-    assert (2, "tts_text", "tts_text_missing") in list_problems(plan.warnings)
+    assert (2, "tts_text", "tts_text_missing") in list_problems(list_warnings(plan))
     assert "ADR" in load_live_words(session_factory)

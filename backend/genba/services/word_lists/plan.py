@@ -71,6 +71,10 @@ class PlannedWord(CellValues):
             return RowStatus.RESTORED
         return RowStatus.UNCHANGED if self.cells == self.stored.cells else RowStatus.CHANGED
 
+    @property
+    def is_modified(self) -> bool:
+        return self.status is not RowStatus.UNCHANGED
+
 
 @dataclass(frozen=True)
 class ImportPlan:
@@ -79,11 +83,10 @@ class ImportPlan:
     missing_words: list[StoredWord]
     """The live words that no row matches."""
     errors: list[ImportProblem]
-    warnings: list[ImportProblem]
 
     @property
     def modified_words(self) -> list[PlannedWord]:
-        return [word for word in self.words if word.status is not RowStatus.UNCHANGED]
+        return [word for word in self.words if word.is_modified]
 
     @property
     def new_unit_titles(self) -> list[str]:

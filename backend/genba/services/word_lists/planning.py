@@ -13,10 +13,10 @@ from genba.services.word_lists.problems import ImportProblem
 from genba.services.word_lists.reader import WordList, WordRow
 from genba.services.word_lists.stored_list import StoredWord, load_live_units, load_words
 from genba.services.word_lists.validation import (
+    check_blocking_rules,
     check_cell_lengths,
     check_industry_cells,
     check_required_columns,
-    validate_planned_words,
 )
 
 DEFAULT_UNIT_TITLE = "追加の単語"
@@ -38,11 +38,10 @@ def plan_import(session: Session, industry: Industry, word_list: WordList) -> Im
     words = _exclude_rows_with_errors(words, errors)
 
     if column_errors := check_required_columns(word_list, words):
-        return ImportPlan([word for word in words if word.stored], missing_words, [*column_errors, *errors], [])
+        return ImportPlan([word for word in words if word.stored], missing_words, [*column_errors, *errors])
 
-    word_errors, warnings = validate_planned_words(words, missing_words)
-    errors = sorted([*errors, *word_errors], key=lambda problem: problem.row_number or 0)
-    return ImportPlan(_exclude_rows_with_errors(words, errors), missing_words, errors, warnings)
+    errors = sorted([*errors, *check_blocking_rules(words, missing_words)], key=lambda problem: problem.row_number or 0)
+    return ImportPlan(_exclude_rows_with_errors(words, errors), missing_words, errors)
 
 
 def _exclude_rows_with_errors(words: Sequence[PlannedWord], errors: Sequence[ImportProblem]) -> list[PlannedWord]:

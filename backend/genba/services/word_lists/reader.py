@@ -46,7 +46,9 @@ def read_word_list(content: bytes) -> WordList:
     rows, problems = [], []
     for table_row in table.rows:
         cells = _read_cells(table_row, header)
-        is_repeated_header = table_row.cells == header.row.cells
+        is_repeated_header = all(
+            _get_cell(table_row, index) == header.row.cells[index] for index in header.column_by_index
+        )
         if any(cells.values()) and not is_repeated_header:
             rows.append(WordRow(table_row.number, cells))
             problems += _list_row_problems(table_row, header, table.is_delimited_text)

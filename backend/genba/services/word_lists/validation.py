@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 
-from genba.catalogue_files.word_rules import WordFields, WordProblemCode, validate_word_list
+from genba.catalogue_files.word_rules import WordFields, WordProblemCode, list_blocking_problems, validate_word_list
 from genba.models import Industry
 from genba.services.word_lists.columns import Column
-from genba.services.word_lists.plan import PlannedWord, RowStatus
+from genba.services.word_lists.plan import ImportPlan, PlannedWord
 from genba.services.word_lists.problems import ImportProblem, ImportProblemCode
 from genba.services.word_lists.reader import WordList
 from genba.services.word_lists.stored_list import StoredWord
@@ -42,43 +42,42 @@ def check_required_columns(word_list: WordList, words: Sequence[PlannedWord]) ->
     ]
 
 
-def validate_planned_words(
-    words: Sequence[PlannedWord], missing_words: Sequence[StoredWord]
-) -> tuple[list[ImportProblem], list[ImportProblem]]:
-    """Return the errors and the warnings of the rows that modify a word, judged within the resulting list."""
-    modified_words = [word for word in words if word.status is not RowStatus.UNCHANGED]
-    if not modified_words:
-        return [], []
-
-    # The rules report the later of two conflicting words, so the modified ones go last.
-    words_with_access: list[tuple[WordFields, bool]] = [
-        *((stored.word, stored.unit.is_free) for stored in missing_words),
-        *(
-            (word, word.unit is not None and word.unit.is_free)
-            for word in sorted(words, key=lambda word: word.status is not RowStatus.UNCHANGED)
-        ),
-    ]
-    free_words = [word for word, is_free in words_with_access if is_free]
-    paid_words = [word for word, is_free in words_with_access if not is_free]
-    all_words = [*free_words, *paid_words]
-
-    errors: list[ImportProblem] = []
-    warnings: list[ImportProblem] = []
+def check_blocking_rules(words: Sequence[PlannedWord], missing_words: Sequence[StoredWord]) -> list[ImportProblem]:
+    """Return the errors of the rows that modify a word, judged within the resulting list."""
+    all_words: list[WordFields] = [*(stored.word for stored in missing_words), *words]
+    errors = []
     duplicate_headwords = set()
-    for index, problem in validate_word_list(free_words, paid_words):
+    for index, problem in list_blocking_problems(all_words):
         word = all_words[index]
         if problem.code is WordProblemCode.HEADWORD_DUPLICATE:
             duplicate_headwords.add(word.headword.lower())
-        elif isinstance(word, PlannedWord) and word.status is not RowStatus.UNCHANGED:
-            problems = errors if problem.is_blocking else warnings
-            problems.append(_create_cell_problem(problem.code, word, Column(problem.column)))
+        elif isinstance(word, PlannedWord) and word.is_modified:
+            errors.append(_create_cell_problem(problem.code, word, Column(problem.column)))
     # A duplicate is reported on every modified row that has the headword, whichever word the rules named.
-    errors += [
+    return errors + [
         _create_cell_problem(WordProblemCode.HEADWORD_DUPLICATE, word, Column.HEADWORD)
-        for word in modified_words
-        if word.headword.lower() in duplicate_headwords
+        for word in words
+        if word.is_modified and word.headword.lower() in duplicate_headwords
     ]
-    return errors, sorted(warnings, key=lambda problem: problem.row_number or 0)
+
+
+def list_warnings(plan: ImportPlan) -> list[ImportProblem]:
+    """Return the problems of the modified words that do not prevent the import."""
+    free_words: list[WordFields] = []
+    paid_words: list[WordFields] = []
+    for stored in plan.missing_words:
+        (free_words if stored.unit.is_free else paid_words).append(stored.word)
+    # The rules report the later of two conflicting words, so the modified ones go last.
+    for planned in sorted(plan.words, key=lambda word: word.is_modified):
+        (free_words if planned.unit and planned.unit.is_free else paid_words).append(planned)
+
+    all_words = [*free_words, *paid_words]
+    warnings = [
+        _create_cell_problem(problem.code, word, Column(problem.column))
+        for index, problem in validate_word_list(free_words, paid_words)
+        if isinstance(word := all_words[index], PlannedWord) and word.is_modified and not problem.is_blocking
+    ]
+    return sorted(warnings, key=lambda problem: problem.row_number or 0)
 
 
 def _create_cell_problem(code: WordProblemCode, word: PlannedWord, column: Column) -> ImportProblem:

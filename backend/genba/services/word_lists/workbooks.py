@@ -92,13 +92,14 @@ def _read_word_sheet(sheets: Sequence[Any]) -> Table:
         raise WordListFileError(ImportProblemCode.SHEET_AMBIGUOUS, names=", ".join(sheet.title for sheet in headers))
 
     [(sheet, header)] = headers.items()
-    rows = (row for row in _iterate_rows(sheet) if row.number > header.row.number)
+    column_count = max(header.column_by_index) + 1
+    rows = (row for row in _iterate_rows(sheet, column_count) if row.number > header.row.number)
     return Table(header, list(islice(rows, limits.MAXIMUM_ROW_COUNT + 1)), is_delimited_text=False)
 
 
-def _iterate_rows(sheet: Any) -> Iterator[TableRow]:
+def _iterate_rows(sheet: Any, column_count: int = limits.MAXIMUM_COLUMN_COUNT) -> Iterator[TableRow]:
     """Yield the non-empty rows. The bounds are explicit because some programs declare a wrong sheet size."""
-    rows = sheet.iter_rows(max_row=_LAST_EXCEL_ROW_NUMBER, max_col=limits.MAXIMUM_COLUMN_COUNT)
+    rows = sheet.iter_rows(max_row=_LAST_EXCEL_ROW_NUMBER, max_col=column_count)
     previous_row = None
     for row_number, row in enumerate(rows, start=1):
         # A gap, such as the million rows above a formatted last row, repeats one empty tuple.
