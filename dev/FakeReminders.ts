@@ -40,6 +40,11 @@ export class FakeReminders implements Reminders {
     return () => this.openHandlers.delete(handler);
   }
 
+  /** Simulates a change in system settings. */
+  setPermission(permission: ReminderPermission): void {
+    this.permission = permission;
+  }
+
   /** Simulates a tap on the reminder. Without a handler the tap is kept for the next one, as on a cold start. */
   fireOpen(): void {
     this.hasUndeliveredOpen = this.openHandlers.size === 0;

@@ -1,3 +1,5 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+
 export interface TimeOfDay {
   hour: number;
   minute: number;
@@ -15,4 +17,11 @@ export function formatTwoDigits(value: number): string {
 /** Returns `HH:mm`. */
 export function formatTimeOfDay({ hour, minute }: TimeOfDay): string {
   return `${formatTwoDigits(hour)}:${formatTwoDigits(minute)}`;
+}
+
+/** Wraps around midnight. */
+export function addMinutesToTimeOfDay({ hour, minute }: TimeOfDay, minuteCount: number): TimeOfDay {
+  const remainder = (hour * minutesInHour + minute + minuteCount) % minutesInDay;
+  const totalMinutes = (remainder + minutesInDay) % minutesInDay;
+  return { hour: Math.floor(totalMinutes / minutesInHour), minute: totalMinutes % minutesInHour };
 }

@@ -9,7 +9,10 @@ import type { RootState } from '../../stores/rootReducer';
 
 export const selectPhaseCounts = createSelector([selectSelectedWords, selectProgressByWordId], countPhases);
 
-const selectMemorisedTimestamps = createSelector([selectSelectedWords, selectProgressByWordId], listMemorisedTimestamps);
+const selectMemorisedTimestamps = createSelector(
+  [selectSelectedWords, selectProgressByWordId],
+  listMemorisedTimestamps,
+);
 
 export const selectStudyHistory = createSelector(
   [selectStudyEvents, selectMemorisedTimestamps, selectToday, (state: RootState) => state.device.utcOffsetMinutes],
