@@ -1,0 +1,118 @@
+import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { createServer } from '@genba/dev/testing/createDevice';
+import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { createProgress } from '../../../domain/phases';
+
+function buildEvent(localDate, fields) {
+  const timestamp = `${localDate}T01:00:00.000Z`;
+  const defaults = { kind: 'quiz', durationSec: 0, wordsStudied: 0, readingWords: null, readingSec: null };
+  return {
+    id: localDate,
+    localDate,
+    startedAt: timestamp,
+    updatedAt: timestamp,
+    sourceId: null,
+    ...defaults,
+    ...fields,
+  };
+}
+
+async function pressControl(role, name, scope = screen) {
+  fireEvent.press(scope.getByRole(role, { name }));
+  await advanceTimers(0);
+}
+
+async function openMyPage(rows = {}) {
+  const app = await renderApp({ server: createServer({ rows }) });
+  await pressControl('tab', 'My Page');
+  return app;
+}
+
+const getChart = (title) => within(screen.getByLabelText(title));
+const getTooltip = (chart) => chart.getByText(/ · /, { includeHiddenElements: true });
+
+const events = [
+  buildEvent('2026-12-01', { wordsStudied: 1000 }),
+  buildEvent('2027-01-08', { wordsStudied: 40, durationSec: 4800 }),
+  buildEvent('2027-01-10', { kind: 'reading', durationSec: 180, readingWords: 600, readingSec: 180 }),
+];
+
+test('the first day has an empty state that leads to Home', async () => {
+  await openMyPage();
+  await pressControl('button', 'Start studying');
+  expect(screen.getByRole('tab', { name: 'Words', selected: true })).toBeOnTheScreen();
+});
+
+test('the ring counts memorised and spelled words, as a share of locked words too', async () => {
+  const progress = ['memorised', 'spelled'].map((phase, index) => ({
+    ...createProgress(hotels.words[index].id),
+    phase,
+  }));
+  await openMyPage({ progress });
+  expect(screen.getByRole('img', { name: '2 words memorised' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Unstudied: 16 words, 89%')).toBeOnTheScreen();
+});
+
+test('each of the four charts has the week’s summary', async () => {
+  await openMyPage({ events });
+  for (const name of [
+    'Words studied, Total 40 words',
+    'Reading speed, Average 200 WPM',
+    'Study time, Total 1 h 23 min',
+    'Words memorised, Total 0 words',
+  ]) {
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  }
+});
+
+test('tapping a bar shows that day’s value', async () => {
+  await openMyPage({ events });
+  await pressControl('button', 'Friday, January 8: 1 h 20 min', getChart('Study time'));
+  expect(getTooltip(getChart('Study time'))).toHaveTextContent('Jan 8 · 1 h 20 min');
+});
+
+test('a day without a reading has no WPM', async () => {
+  await openMyPage({ events });
+  expect(screen.getByRole('button', { name: 'Saturday, January 9: No reading' })).toBeOnTheScreen();
+});
+
+test('a week without a reading explains its empty chart', async () => {
+  await openMyPage({ events: events.slice(0, 2) });
+  expect(getChart('Reading speed').getByText(/No reading in the last 7 days/)).toBeOnTheScreen();
+});
+
+test('Cumulative totals the whole history', async () => {
+  await openMyPage({ events });
+  await pressControl('radio', 'Cumulative');
+  expect(getTooltip(getChart('Words studied'))).toHaveTextContent('Jan 10, 2027 · 1,040 words');
+});
+
+test('the cumulative chart steps to earlier days', async () => {
+  await openMyPage({ events });
+  await pressControl('radio', 'Cumulative');
+  for (let stepCount = 0; stepCount < 3; stepCount += 1) {
+    await pressControl('button', 'Previous day', getChart('Words studied'));
+  }
+  expect(screen.getByRole('img', { name: 'Jan 7, 2027 · 1,000 words' })).toBeOnTheScreen();
+});
+
+test('the week moves on at midnight', async () => {
+  const { advanceClock } = await openMyPage({ events });
+  await advanceClock(12 * 3_600_000);
+  expect(getChart('Words studied').getByRole('button', { name: 'Monday, January 11: 0 words' })).toBeOnTheScreen();
+});
+
+test('an industry that could not be downloaded is named as missing from the ring', async () => {
+  const app = await openMyPage();
+  const { industries } = app.server.handlers['GET /industries']();
+  const otherIndustry = industries.find(
+    ({ id, parentId, wordCount }) => parentId && wordCount && id !== hotels.industryId,
+  );
+  app.server.settings = { ...app.server.settings, selectedIndustryIds: [hotels.industryId, otherIndustry.id] };
+  delete app.server.handlers['GET /content'];
+  await app.setAppState('background');
+  await app.setAppState('active');
+  expect(await screen.findByText(new RegExp(`The ${otherIndustry.nameEn} words couldn’t be loaded`))).toBeOnTheScreen();
+});
