@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import type { PlanId } from '../../domain/plans';
 import { useServices } from '../../hooks/useServices';
@@ -18,6 +19,9 @@ export function useBillingActions() {
   const [outcome, setOutcome] = useState<EntitlementOutcome | null>(null);
   // A second tap can arrive before the render that disables the buttons.
   const isRunning = useRef(false);
+
+  // An outcome can be out of date after a visit to another screen, such as the Paywall.
+  useFocusEffect(useCallback(() => () => setOutcome(null), []));
 
   async function runAction(action: BillingAction, requestResult: (accountId: string) => Promise<BillingResult>) {
     if (isRunning.current) return;
