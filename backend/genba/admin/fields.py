@@ -81,6 +81,12 @@ class TextField(wtforms.StringField):
             raise create_error("too_long", count=self.max_length)
 
 
+class SentenceField(TextField):
+    """One line of text in a control that wraps it."""
+
+    widget = wtforms.widgets.TextArea()
+
+
 def _split_lines(text: str) -> list[str]:
     return [cleaned_line for line in text.splitlines() if (cleaned_line := clean_text(line))]
 

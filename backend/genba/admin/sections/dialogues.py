@@ -4,7 +4,7 @@ from uuid import UUID
 
 from wtforms import BooleanField, FieldList, FormField
 
-from genba.admin.fields import ChoiceField, Form, RecordingField, TextField, require_speakable_text
+from genba.admin.fields import ChoiceField, Form, RecordingField, SentenceField, TextField, require_speakable_text
 from genba.admin.sections.base import FormScope, Section
 from genba.models import Dialogue
 from genba.services.catalogue_drafts import DialogueLineDraft
@@ -19,8 +19,8 @@ _LINE_ACTION_PATTERN = re.compile(r"(up|down|remove):([0-9]{1,2})")
 
 class DialogueLineForm(Form):
     speaker = TextField(40)
-    text_en = TextField(1000)
-    text_ja = TextField(1000)
+    text_en = SentenceField(1000)
+    text_ja = SentenceField(1000)
     tts_text = TextField(1000, is_required=False, validators=[require_speakable_text])
     recording_id = RecordingField()
 
@@ -28,7 +28,7 @@ class DialogueLineForm(Form):
 class DialogueForm(Form):
     title = TextField(100)
     industry_id = ChoiceField(UUID)
-    scene = TextField(500)
+    scene = SentenceField(500)
     is_free = BooleanField()
     lines = FieldList(FormField(DialogueLineForm), min_entries=MIN_LINE_COUNT, max_entries=MAX_LINE_COUNT)
 

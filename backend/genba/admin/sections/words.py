@@ -9,6 +9,7 @@ from genba.admin.fields import (
     Form,
     LinesField,
     RecordingField,
+    SentenceField,
     TextField,
     require_speakable_text,
     require_token,
@@ -29,8 +30,8 @@ class WordForm(Form):
     part_of_speech = ChoiceField(PartOfSpeech, is_required=False)
     meanings_ja = LinesField(1000)
     unit_id = ChoiceField(UUID)
-    example_en = TextField(1000, is_required=False)
-    example_ja = TextField(1000, is_required=False)
+    example_en = SentenceField(1000, is_required=False)
+    example_ja = SentenceField(1000, is_required=False)
     distractors = FieldList(
         TextField(MAX_HEADWORD_LENGTH, is_required=False), min_entries=DISTRACTOR_COUNT, max_entries=DISTRACTOR_COUNT
     )

@@ -251,6 +251,10 @@ td small {
   font-variant-numeric: tabular-nums;
 }
 
+.numeric + :not(.numeric) {
+  padding-left: 32px;
+}
+
 .nowrap {
   white-space: nowrap;
 }

@@ -27,6 +27,17 @@ textarea {
   resize: vertical;
 }
 
+textarea[rows='1'] {
+  field-sizing: content;
+}
+
+select {
+  padding-right: 36px;
+  background: var(--surface) url('chevron.svg') no-repeat right 12px center;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 ::placeholder {
   color: var(--text-muted);
 }

@@ -56,8 +56,8 @@
 }
 
 .sidebar nav a[aria-current] {
-  background: var(--on-brand-tint);
-  color: var(--accent);
+  background: var(--on-brand);
+  color: var(--brand);
 }
 
 .sidebar-footer {
@@ -175,7 +175,10 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
   gap: 20px;
-  align-items: start;
+}
+
+.columns > .stack > .card {
+  flex-grow: 1;
 }
 
 .with-aside {

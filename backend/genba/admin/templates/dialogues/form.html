@@ -3,7 +3,7 @@
 {% block fields %}
 <div class="card stack">
   <div class="field-row">{{ parts.field(form.title) }}{{ parts.field(form.industry_id) }}</div>
-  {{ parts.field(form.scene) }}
+  {{ parts.field(form.scene, rows=1) }}
   {{ parts.free_checkbox(form.is_free) }}
   {{ parts.errors(form.lines) }}
 </div>
@@ -27,8 +27,8 @@
   </div>
   <div class="dialogue-line-fields">
     {{ parts.field(line.speaker) }}
-    {{ parts.field(line.text_en, class="english", lang="en") }}
-    {{ parts.field(line.text_ja) }}
+    {{ parts.field(line.text_en, rows=1, class="english", lang="en") }}
+    {{ parts.field(line.text_ja, rows=1) }}
   </div>
   <details {{ "open" if line.tts_text.errors or line.recording_id.errors }}>
     <summary>{{ ui.icon("audio") }}{{ t("audio.title") }}{% if line.recording_id.data %}{{ ui.badge(t("audio.recorded"), "success") }}{% endif %}</summary>

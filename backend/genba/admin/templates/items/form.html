@@ -6,7 +6,7 @@
 {% set is_removed = item and item.deleted_at %}
 {% set is_conflict = differences is defined and not is_removed %}
 
-{% block head %}<script src="/admin/static/unsaved-changes.js" type="module"></script>{% endblock %}
+{% block head %}<script src="/admin/static/item-form.js" type="module"></script>{% endblock %}
 {% block title %}{% if item %}{% block item_title %}{% endblock %}{% else %}{{ t(section ~ ".new") }}{% endif %}{% endblock %}
 {% block breadcrumbs %}
 <a href="/admin/{{ section }}">{{ t("layout.sections." ~ section) }}</a>
@@ -30,7 +30,7 @@
     <input type="hidden" name="version" value="{{ version }}">
     {#- Enter activates a form's first button, which must not be one that moves or removes a line. #}
     <button hidden></button>
-    {% block fields %}{% endblock %}
+    <fieldset class="stack" {{ "disabled" if is_removed and request.method == "GET" }}>{% block fields %}{% endblock %}</fieldset>
     {% if not is_removed %}
     <div class="form-actions">
       <button class="button primary">{{ t("items.overwrite" if is_conflict else "items.save") }}</button>

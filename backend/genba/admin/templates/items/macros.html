@@ -42,7 +42,7 @@
     {% if url %}{{ ui.badge(t("audio.recorded"), "success") if control.data else ui.badge(t("audio.synthesised")) }}{% endif %}
   </legend>
   {% if url %}
-  <audio controls preload="none" src="{{ url }}" aria-label="{{ label }}"></audio>
+  <audio controls preload="metadata" src="{{ url }}" aria-label="{{ label }}"></audio>
   {% else %}
   <p class="hint">{{ t("audio.none") }}</p>
   {% endif %}

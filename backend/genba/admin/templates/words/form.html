@@ -16,8 +16,8 @@
 <div class="card stack">
   <div class="field-row">{{ parts.field(form.headword, class="english", lang="en") }}{{ parts.field(form.part_of_speech) }}</div>
   {{ parts.field(form.meanings_ja, "meanings_ja", rows=3) }}
-  {{ parts.field(form.example_en, class="english", lang="en") }}
-  {{ parts.field(form.example_ja) }}
+  {{ parts.field(form.example_en, rows=1, class="english", lang="en") }}
+  {{ parts.field(form.example_ja, rows=1) }}
   {{ parts.field(form.unit_id) }}
 </div>
 <section class="card stack">

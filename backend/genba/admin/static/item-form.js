@@ -1,6 +1,8 @@
-// Asks before the editor leaves a form that has unsaved changes.
+// Scrolls to the form's first error, and asks before the editor leaves it with unsaved changes.
 const form = document.getElementById('item-form');
 let hasUnsavedChanges = form.hasAttribute('data-unsaved');
+
+form.querySelector('.field-error')?.scrollIntoView({ block: 'center' });
 
 form.addEventListener('input', () => {
   hasUnsavedChanges = true;
