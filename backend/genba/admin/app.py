@@ -18,6 +18,7 @@ from genba.admin.sections.units import UnitSection
 from genba.admin.sections.words import WordSection
 from genba.admin.security import SecurityHeadersMiddleware, SessionCookieMiddleware, get_editor, verify_csrf_token
 from genba.context import AppContext
+from genba.services.editing.findings import FindingsCache
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 SECTIONS: tuple[Section[Any], ...] = (
@@ -34,6 +35,7 @@ EDITOR_ROUTERS = (overview.router, word_lists.router, *map(create_section_router
 def create_admin_app(context: AppContext) -> FastAPI:
     app = FastAPI(openapi_url=None)
     app.state.context = context
+    app.state.findings_cache = FindingsCache()
     register_error_pages(app)
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     app.include_router(access.router, dependencies=[Depends(verify_csrf_token)])

@@ -40,3 +40,21 @@ def test_missing_word_is_listed_until_it_has_an_entry(editor, create_item):
 
 def test_empty_catalogue_offers_a_first_industry(editor):
     assert 'href="/admin/industries/new"' in editor.get("/admin/").text
+
+
+def test_problem_is_listed_until_its_word_is_removed(editor, catalogue):
+    word_url = f"/admin/words/{catalogue.free_word.id}"
+    assert word_url in editor.get("/admin/").text
+
+    editor.post(f"{word_url}/remove")
+
+    assert word_url not in editor.get("/admin/").text
+
+
+def test_unchanged_content_is_not_checked_again(editor, catalogue, executed_statements):
+    editor.get("/admin/")
+    executed_statements.clear()
+
+    editor.get("/admin/").raise_for_status()
+
+    assert not [statement for statement in executed_statements if "articles.body" in statement]
