@@ -66,9 +66,11 @@ function GeneralSense({ entry: { headword, partOfSpeech, definitions } }: { entr
         </Text>
         {partOfSpeech ? <Badge label={t(partOfSpeechKeys, { defaultValue: partOfSpeech })} /> : null}
       </View>
-      <View accessible accessibilityLanguage="ja">
+      <View accessible accessibilityLanguage="ja" style={styles.definitions}>
         {definitions.map((definition, index) => (
-          <Text key={index}>{definitions.length > 1 ? `${index + 1}. ${definition}` : definition}</Text>
+          <Text key={index} style={styles.shrink}>
+            {definitions.length > 1 ? `${index + 1}. ${definition}` : definition}
+          </Text>
         ))}
       </View>
     </View>
@@ -86,5 +88,6 @@ const useStyles = createStylesHook((colors) => ({
   primaryTerm: { paddingVertical: spacing.lg, backgroundColor: colors.accentTint },
   entry: { gap: spacing.xs },
   entryHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  definitions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   shrink: { flexShrink: 1 },
 }));

@@ -25,8 +25,8 @@ import { PartOfSpeechBadge, PhaseBadge } from '../words/WordBadges';
 import { DictionarySenses } from './DictionarySenses';
 import { useDictionary } from './useDictionary';
 
-/** The height of an entry with two definitions. */
-const ENTRY_HEIGHT = 104;
+/** The height of the section label and one entry. */
+const ENTRY_HEIGHT = 84;
 
 interface DictionarySheetProps {
   lookup: Lookup;

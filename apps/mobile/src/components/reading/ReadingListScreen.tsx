@@ -87,6 +87,6 @@ function PendingDownload({ hasFailed, retryDownload }: DownloadStatus) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   item: { paddingBottom: spacing.md },
 });
