@@ -28,6 +28,7 @@ from genba.models.learning import (
     SyncedRow,
     WordProgress,
 )
+from genba.models.word_lists import WordListUpload
 
 __all__ = [
     "AppleRevocation",
@@ -63,5 +64,6 @@ __all__ = [
     "UsedNonce",
     "User",
     "Word",
+    "WordListUpload",
     "WordProgress",
 ]
