@@ -22,6 +22,9 @@ BODY_LIMIT_BY_PATH_PREFIX = {"/sync": 8 * MEBIBYTE, "/admin": 20 * MEBIBYTE}
 WEBSOCKET_MESSAGE_LIMIT = 4 * KIBIBYTE
 GZIP_LEVEL = 5
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# Uvicorn replaces a process that has not answered within this time, which includes its imports. With the default of
+# 5 seconds, a busy host kills every process before it starts.
+PROCESS_HEALTH_TIMEOUT_SECONDS = 60
 
 
 @asynccontextmanager
@@ -74,4 +77,5 @@ def run_api_server(app_factory: str, host: str, port: int, process_count: int) -
         # The messages are a few bytes long, and a compressor costs each socket hundreds of kilobytes.
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=PROCESS_HEALTH_TIMEOUT_SECONDS,
     )
