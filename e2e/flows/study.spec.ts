@@ -111,7 +111,7 @@ test('a word goes from unstudied to spelled over three days', async ({ page }) =
     await expect(page.getByText('Step 2 · Listen and pick')).toBeVisible();
     await chooseCorrectMeaning(page, word);
     await leaveFeedback(page);
-    await expect(page.getByText(/^The next review is due/)).toBeVisible();
+    await expect(page.getByRole('status').getByText(/^Next review/)).toBeVisible();
     await advanceClock(page, 20 * HOUR_MS);
     await pressButton(page, 'Keep going');
   }

@@ -9,9 +9,11 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { useServices } from '../hooks/useServices';
 import { useAppStore } from '../hooks/useStore';
 import { selectIsForeground, selectToday } from '../stores/deviceSlice';
+import { readClock } from '../stores/deviceThunks';
 import { selectSettings } from '../stores/learnerSelectors';
 import type { RootState } from '../stores/store';
 import { selectHasQuestions, selectIsDailyQuizDue, selectMissingIndustryIds } from '../stores/studySessionSelectors';
+import { selectHasFinishedSession } from '../stores/studySessionSlice';
 import type { StackParams } from './navigation/routes';
 
 type Navigation = NavigationContainerRef<StackParams>;
@@ -29,7 +31,9 @@ function canOpenQuiz(state: RootState): boolean {
   return isContentMissing || selectHasQuestions(state, { kind: 'dailyQuiz' });
 }
 
-function isAnyRouteOpen(navigation: Navigation, routeNames: readonly string[]): boolean {
+/** A session or quiz that shows its summary is not in progress. */
+function isInProgress(navigation: Navigation, state: RootState, routeNames: readonly string[]): boolean {
+  if (selectHasFinishedSession(state)) return false;
   return navigation.getRootState()?.routes.some((route) => routeNames.includes(route.name)) ?? false;
 }
 
@@ -41,7 +45,7 @@ function buildInitialState(state: RootState, isReminderLaunch: boolean): Initial
 
 /** The quiz is always directly above Home, so that every way of leaving it leads there. */
 function openQuizOrHome(navigation: Navigation, state: RootState): void {
-  if (!selectHasIndustries(state) || isAnyRouteOpen(navigation, ['DailyQuiz'])) return;
+  if (!selectHasIndustries(state) || isInProgress(navigation, state, ['DailyQuiz'])) return;
   navigation.dispatch(StackActions.popTo('Main', { screen: 'Words' }));
   if (canOpenQuiz(state)) navigation.navigate('DailyQuiz');
 }
@@ -59,9 +63,12 @@ export function useDailyQuizLauncher() {
   useLayoutEffect(() => {
     let isReminderLaunch = false;
     const unsubscribe = reminders.onOpen(() => {
+      // The tap can arrive before the foreground event, while the store still has the time of the last tick.
+      store.dispatch(readClock());
       if (navigationRef.isReady()) openQuizOrHome(navigationRef, store.getState());
       else isReminderLaunch = true;
     });
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- Only subscribing reveals the launching tap.
     setInitialState(buildInitialState(store.getState(), isReminderLaunch));
     return unsubscribe;
   }, [navigationRef, reminders, store]);
@@ -74,7 +81,7 @@ export function useDailyQuizLauncher() {
       const hasReturned = selectIsForeground(state) && !wasForeground;
       wasForeground = selectIsForeground(state);
       if (!hasReturned || selectToday(state) === lastCheckedDate) return;
-      if (isAnyRouteOpen(navigationRef, ACTIVITY_ROUTE_NAMES)) return;
+      if (isInProgress(navigationRef, state, ACTIVITY_ROUTE_NAMES)) return;
       lastCheckedDate = selectToday(state);
       if (selectIsDailyQuizDue(state) && canOpenQuiz(state)) openQuizOrHome(navigationRef, state);
     });

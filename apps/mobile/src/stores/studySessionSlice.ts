@@ -22,8 +22,9 @@ export const studySessionSlice = createSlice({
   },
   selectors: {
     selectStudySession: (state, sessionId: string) => state[sessionId],
+    selectHasFinishedSession: (state) => Object.values(state).some((session) => session.question === null),
   },
 });
 
 export const { sessionChanged, sessionClosed } = studySessionSlice.actions;
-export const { selectStudySession } = studySessionSlice.selectors;
+export const { selectStudySession, selectHasFinishedSession } = studySessionSlice.selectors;

@@ -59,7 +59,7 @@ export function ChoicePrompt({ question, answer }: { question: Question; answer:
           <IconButton
             icon={Volume2}
             tone="accent"
-            size={PROMPT_HEIGHT}
+            size={sizes.control}
             label={t('common:actions.playAudio')}
             onPress={playHeadword}
           />

@@ -30,7 +30,7 @@ export function ChoiceQuestion({ question, answer, onAnswer }: QuestionProps) {
   }
 
   return (
-    <ScreenScrollView contentContainerStyle={[styles.content, isShortScreen && styles.compactContent]}>
+    <ScreenScrollView tabIndex={0} contentContainerStyle={[styles.content, isShortScreen && styles.compactContent]}>
       <ChoicePrompt question={question} answer={answer} />
       <View>
         <View role="group" aria-label={t('session.instructions.read')} style={styles.choices}>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,13 +26,20 @@ export function DailyQuizScreen({ navigation }: StackScreenProps<'DailyQuiz'>) {
   const [hasStarted, setHasStarted] = useState(false);
   if (status === 'ready' && !hasStarted) setHasStarted(true);
 
-  // Skip, Finish and Android back all remove the screen.
-  useEffect(() => navigation.addListener('beforeRemove', () => dispatch(completeDailyQuiz())), [dispatch, navigation]);
+  // The date is recorded once, so that closing the summary the next day leaves that day's quiz due.
+  const hasCompleted = useRef(false);
+  const completeOnce = useCallback(() => {
+    if (!hasCompleted.current) dispatch(completeDailyQuiz());
+    hasCompleted.current = true;
+  }, [dispatch]);
+
+  // Skip and Android back remove the screen.
+  useEffect(() => navigation.addListener('beforeRemove', completeOnce), [completeOnce, navigation]);
 
   if (hasStarted) {
     return (
       <Screen>
-        <Quiz onClose={navigation.goBack} />
+        <Quiz onFinish={completeOnce} onClose={navigation.goBack} />
       </Screen>
     );
   }
@@ -55,9 +62,8 @@ export function DailyQuizScreen({ navigation }: StackScreenProps<'DailyQuiz'>) {
   );
 }
 
-function Quiz({ onClose }: { onClose: () => void }) {
+function Quiz({ onFinish, onClose }: { onFinish: () => void; onClose: () => void }) {
   const { t } = useTranslation('study');
-  const dispatch = useAppDispatch();
   const { session, isFinished, getDurationSec, answerQuestion, leaveQuestion } = useStudySession(QUIZ_SOURCE);
   const isEmpty = session?.wordCount === 0;
 
@@ -66,8 +72,8 @@ function Quiz({ onClose }: { onClose: () => void }) {
   }, [isEmpty, onClose]);
 
   useEffect(() => {
-    if (isFinished) dispatch(completeDailyQuiz());
-  }, [dispatch, isFinished]);
+    if (isFinished) onFinish();
+  }, [isFinished, onFinish]);
 
   if (!session || isEmpty) return null;
   if (isFinished) {

@@ -76,7 +76,7 @@ export function FeedbackPanel({ question, answer, isLast, onNext }: FeedbackPane
 const styles = StyleSheet.create({
   container: { maxHeight: '64%' },
   panel: { flexShrink: 1, paddingTop: spacing.md },
-  content: { gap: spacing.xs },
+  content: { gap: spacing.xs, paddingBottom: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   answer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },

@@ -18,6 +18,7 @@ import { OfflineNotice, StorageFailureNotice } from '../words/DeviceNotices';
 import { ResultList } from './ResultList';
 import { useAnnouncement } from './useAnnouncement';
 import { useIsEntering } from './useIsEntering';
+import { useIsShortScreen } from './useQuestionLayout';
 
 interface SessionSummaryProps {
   title: string;
@@ -35,6 +36,7 @@ export function SessionSummary({ title, session, getDurationSec, children }: Ses
   const { t } = useTranslation('study');
   const styles = useStyles();
   const isEntering = useIsEntering();
+  const isShortScreen = useIsShortScreen();
   const [durationSec] = useState(getDurationSec);
   const { answerCount, correctCount } = session;
   const results = Object.values(session.resultsByWordId);
@@ -48,10 +50,10 @@ export function SessionSummary({ title, session, getDurationSec, children }: Ses
 
   return (
     <>
-      <ScreenScrollView>
-        <View style={styles.hero}>
+      <ScreenScrollView tabIndex={0}>
+        <View style={[styles.hero, isShortScreen && styles.compactHero]}>
           <Entrance effect="pop" durationMs={durations.emphasis} style={styles.medal}>
-            <Icon icon={Award} size={44} color="accentText" />
+            <Icon icon={Award} size={isShortScreen ? 24 : 44} color="accentText" />
           </Entrance>
           <Text role="heading" variant="title" isCentered>
             {title}
@@ -118,6 +120,7 @@ function DueNotice({ results }: { results: WordResult[] }) {
 
 const useStyles = createStylesHook((colors) => ({
   hero: { alignItems: 'center', paddingTop: spacing.xl },
+  compactHero: { paddingTop: spacing.xs },
   medal: {
     marginBottom: spacing.md,
     padding: spacing.gutter,

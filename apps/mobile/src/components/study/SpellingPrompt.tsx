@@ -35,7 +35,7 @@ export function SpellingPrompt({ word }: { word: Word }) {
       role="heading"
       variant={isShortScreen ? 'heading' : 'title'}
       accessibilityLanguage="ja"
-      isCentered={!isShortScreen}
+      isCentered={!isShortScreen || !hasAudio}
       style={isShortScreen && styles.compactMeaning}
     >
       {meanings}

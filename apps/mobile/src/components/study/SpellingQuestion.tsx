@@ -51,6 +51,7 @@ export function SpellingQuestion({
 
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       ref={scrollViewRef}
       onLayout={revealField}

@@ -2,7 +2,7 @@ import type { Unit, Word } from '@genba/api-types';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IndustryContent } from '../../domain/content';
 import { countPhases } from '../../domain/phases';
@@ -16,6 +16,8 @@ import { PhaseBar } from '../words/PhaseBar';
 import { PremiumBadge } from '../words/WordBadges';
 
 const COLLAPSED_UNIT_COUNT = 4;
+/** Below this width, at the default text size, a row stacks its bar and its word count. */
+const MIN_INLINE_WIDTH = 360;
 /** The height at the default text size, for skeletons. */
 export const UNIT_PICKER_HEIGHT = (COLLAPSED_UNIT_COUNT + 1) * sizes.control;
 
@@ -87,8 +89,9 @@ interface UnitRowProps {
 function UnitRow({ unit, words, isSelected, onPress }: UnitRowProps) {
   const { t } = useTranslation(['common', 'words']);
   const progressByWordId = useFocusedSelector(selectProgressByWordId);
+  const { width, fontScale } = useWindowDimensions();
   const trailing = (
-    <View style={styles.trailing}>
+    <View style={width / fontScale < MIN_INLINE_WIDTH ? styles.stackedTrailing : styles.trailing}>
       {unit.isLocked ? (
         <PremiumBadge hasIcon={false} />
       ) : (
@@ -134,5 +137,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
+  stackedTrailing: { alignItems: 'flex-end', gap: spacing.xs / 2 },
   phaseBar: { width: 64, height: spacing.sm },
 });

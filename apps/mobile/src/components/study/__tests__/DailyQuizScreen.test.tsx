@@ -11,8 +11,8 @@ import {
   queryHeading,
   queryHome,
   renderSession,
-  WAITING_FIELDS,
   waitForEntry,
+  WAITING_FIELDS,
   words,
 } from './studyHelpers';
 
@@ -134,6 +134,15 @@ describe('return to the foreground', () => {
   test('on the same day it does not open', async () => {
     await returnToForeground(await renderApp(), 60_000);
     expect(queryHome()).toBeOnTheScreen();
+  });
+
+  test('on a new day it replaces the summary of the previous quiz', async () => {
+    const app = await renderApp({ server: createStudyServer([{}], DUE_SETTINGS) });
+    await waitForEntry();
+    await answerCorrectly(words[0]);
+    await returnToForeground(app, DAY_MS);
+    expect(screen.getByText('1 / 1')).toBeOnTheScreen();
+    expect(app.server.settings.dailyQuizLastDate).toBe('2027-01-10');
   });
 
   test('during a session it is deferred to the next return', async () => {

@@ -16,8 +16,8 @@ import {
   renderSession,
   STEP_2_FIELDS,
   STEP_3_FIELDS,
-  WAITING_FIELDS,
   waitForEntry,
+  WAITING_FIELDS,
   words,
 } from './studyHelpers';
 
@@ -61,7 +61,7 @@ describe('Step 1', () => {
     await renderSession(createStudyServer([{}]));
     await pressButton(firstWord.meaningsJa[0]);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Correct! 2 more to Step 2. accommodation: 宿泊施設、宿泊',
+      'Correct! 2 more to Step\u00a02. accommodation: 宿泊施設、宿泊',
     );
     expect(Haptics.notificationAsync).toHaveBeenLastCalledWith(Haptics.NotificationFeedbackType.Success);
   });
@@ -237,7 +237,7 @@ describe('summary', () => {
     await renderSession(createStudyServer([STEP_2_FIELDS]));
     await answerCorrectly(firstWord);
     expect(screen.getByLabelText('Step 2, 1 of 3 correct')).toBeOnTheScreen();
-    expect(screen.getByText('The next review is due tomorrow at 8:00')).toBeOnTheScreen();
+    expect(screen.getByText('Next review tomorrow at 8:00')).toBeOnTheScreen();
   });
 
   test('"Keep going" starts another session', async () => {
