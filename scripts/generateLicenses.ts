@@ -1,10 +1,8 @@
 /**
- * Writes the data of the Licences screen: the app's direct dependencies, which include its native modules and fonts,
- * and every package in its iOS and Android bundles. Run it with `npx tsx scripts/generateLicenses.ts`.
+ * Writes the data of the Licences screen: the app's dependencies and theirs, apart from build tools.
+ * Run it with `npx tsx scripts/generateLicenses.ts`.
  */
-import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
@@ -12,8 +10,16 @@ import { format, resolveConfig } from 'prettier';
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '..');
 const APP_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile');
 const OUTPUT_PATH = path.join(APP_DIRECTORY, 'src/components/settings/licenses.json');
-const PACKAGE_PATH_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
+
+/** Dependencies that never reach a phone: our workspaces, types, build tools, and Firebase's web SDK. */
+const UNSHIPPED_PATTERNS = [
+  /^@(genba|types)\//,
+  /^@expo\/(cli|config|env|fingerprint|image-utils|json-file|local-build|metro|plist|prebuild|require-utils|schema-utils|spawn-async)/,
+  /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
+  /^(@babel\/(?!runtime$)|babel-|metro-(?!runtime$)|@?jest)/,
+  /^(expo-modules-autolinking|hermes-compiler|react-devtools-core|commander|glob|tinyglobby|yargs|ws|firebase)$/,
+];
 
 interface Manifest {
   name: string;
@@ -25,39 +31,26 @@ function readManifest(directory: string): Manifest {
   return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
 }
 
-function listDependencyDirectories(): string[] {
-  const names = Object.keys(readManifest(APP_DIRECTORY).dependencies ?? {});
-  return names
-    .filter((name) => !name.startsWith('@genba/'))
-    .map((name) => {
-      const appCopy = path.join(APP_DIRECTORY, 'node_modules', name);
-      return existsSync(appCopy) ? appCopy : path.join(REPOSITORY_DIRECTORY, 'node_modules', name);
-    });
+/** Finds a dependency as Node does, in the nearest `node_modules` at or above `directory`. */
+function findPackageDirectory(name: string, directory: string): string {
+  const candidate = path.join(directory, 'node_modules', name);
+  if (existsSync(candidate)) return candidate;
+  if (directory === REPOSITORY_DIRECTORY) throw new Error(`Package is not installed: name=${name}`);
+  return findPackageDirectory(name, path.dirname(directory));
 }
 
-/** Exports the production bundles, and returns the source paths in their source maps. */
-function listBundledSources(): string[] {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'genba-licenses-'));
-  const options = ['-p', 'ios', '-p', 'android', '--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
-  try {
-    execFileSync('npx', ['expo', 'export', ...options], {
-      cwd: APP_DIRECTORY,
-      // The app's configuration requires `API_URL`. These bundles never run.
-      env: { ...process.env, EXPO_OFFLINE: '1', API_URL: 'https://api.example.com' },
-      stdio: 'inherit',
-    });
-    return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
-      .filter((fileName) => fileName.endsWith('.map'))
-      .flatMap((fileName) => JSON.parse(readFileSync(path.join(outputDirectory, fileName), 'utf8')).sources);
-  } finally {
-    rmSync(outputDirectory, { recursive: true });
+function listRuntimePackageDirectories(): string[] {
+  const directories = new Set([APP_DIRECTORY]);
+  // A Set's iterator also visits the entries that are added during the loop.
+  for (const directory of directories) {
+    for (const name of Object.keys(readManifest(directory).dependencies ?? {})) {
+      if (!UNSHIPPED_PATTERNS.some((pattern) => pattern.test(name))) {
+        directories.add(findPackageDirectory(name, directory));
+      }
+    }
   }
-}
-
-function listBundledDirectories(): string[] {
-  return listBundledSources()
-    .flatMap((source) => PACKAGE_PATH_PATTERN.exec(source)?.[0] ?? [])
-    .map((packagePath) => path.join(REPOSITORY_DIRECTORY, packagePath));
+  directories.delete(APP_DIRECTORY);
+  return [...directories];
 }
 
 /** Returns the package's licence files as unwrapped paragraphs, or its declaration if it ships no such file. */
@@ -96,7 +89,7 @@ function buildLicenseData(directories: string[]) {
 }
 
 async function writeLicenseData(): Promise<void> {
-  const data = buildLicenseData([...new Set([...listBundledDirectories(), ...listDependencyDirectories()])]);
+  const data = buildLicenseData(listRuntimePackageDirectories());
   const prettierOptions = { ...(await resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH };
   writeFileSync(OUTPUT_PATH, await format(JSON.stringify(data), prettierOptions));
   console.log(`Wrote ${data.entries.length} packages to ${OUTPUT_PATH}`);
