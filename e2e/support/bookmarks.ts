@@ -10,6 +10,7 @@ export async function storeBookmarks({ content, syncData }) {
   const [article] = content.articles;
   const line = dialogue.lines.at(-2);
   const articleSource = { sourceType: 'article', sourceId: article.id, sourceTitle: article.title };
+  const newestTime = Date.now() - 60_000;
   const bookmarks = [
     {
       kind: 'word',
@@ -29,15 +30,14 @@ export async function storeBookmarks({ content, syncData }) {
       sourceTitle: dialogue.title,
     },
     { kind: 'phrase', text: 'gone for good', ...articleSource, sourceId: crypto.randomUUID() },
-  ].map((draft, index) =>
-    buildBookmark({ industryId: word.industryId, ...draft }, undefined, Date.now() - 60_000 - index),
-  );
+  ].map((draft, index) => buildBookmark({ industryId: word.industryId, ...draft }, undefined, newestTime - index));
   await syncData({ bookmarks });
   return bookmarks;
 }
 
 /** Playwright's touchscreen can only tap, so the drag is sent as CDP touch events. */
 export async function swipeLeft(page, locator) {
+  await locator.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await locator.boundingBox();
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {

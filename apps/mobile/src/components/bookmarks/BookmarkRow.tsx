@@ -75,7 +75,13 @@ export const BookmarkRow = memo(function BookmarkRow({
         onPress={() => (isSwiped ? onSwipeChange(id, false) : onOpen(bookmark))}
         style={styles.card}
       >
-        <Text variant="serifSubheading" accessibilityLanguage="en" numberOfLines={6} style={styles.text}>
+        <Text
+          variant="serifSubheading"
+          accessibilityLanguage="en"
+          maxFontSizeMultiplier={1.6}
+          numberOfLines={6}
+          style={styles.text}
+        >
           {text}
         </Text>
         {meaning ? (

@@ -32,7 +32,7 @@ export function FinishedCard({ playback, speakerCount }: { playback: DialoguePla
           <Entrance effect="pop">
             <Icon icon={CircleCheck} size={36} color="success" />
           </Entrance>
-          <Text role="heading" variant="heading" isCentered>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5} isCentered>
             {t('finished.title')}
           </Text>
           <Text variant="caption" color="textMuted" isCentered>

@@ -44,6 +44,7 @@ export function PlaybackPanel({ playback, lineCount }: { playback: DialoguePlayb
         <IconButton icon={SkipBack} label={t('controls.previous')} onPress={() => dispatch({ type: 'previous' })} />
         <Button
           icon={icon}
+          variant={state.stage === 'finished' ? 'secondary' : 'primary'}
           label={t(`controls.${label}`)}
           onPress={() => dispatch({ type })}
           style={styles.mainButton}

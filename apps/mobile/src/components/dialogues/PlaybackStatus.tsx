@@ -64,7 +64,7 @@ function RateChip() {
   const isSlow = useAppSelector((state) => state.preferences.dialogueRate !== 1);
   return (
     <Chip
-      label="0.75×"
+      label={isSlow ? '0.75×' : '1.0×'}
       aria-label={t('controls.slowRate')}
       isSelected={isSlow}
       onPress={() => dispatch(preferencesChanged({ dialogueRate: isSlow ? 1 : 0.75 }))}

@@ -18,8 +18,8 @@ export function Transcript({ dialogue, playback }: { dialogue: Dialogue; playbac
   const { state, dispatch } = playback;
   const speakers = listSpeakers(lines);
   const isFinished = state.stage === 'finished';
-  const isChoosingRole = state.mode === 'rolePlay' && state.stage === 'paused' && state.lineIndex === 0;
-  const followedLineIndex = isFinished || isChoosingRole ? null : state.lineIndex;
+  const isAtStart = state.stage === 'paused' && state.lineIndex === 0 && !state.isRevealed;
+  const followedLineIndex = isFinished || isAtStart ? null : state.lineIndex;
   const { contentRef, targetRef, scrollProps } = useFollowScroll(
     [state.mode, followedLineIndex, isFinished, isRunning(state), state.isRevealed].join(),
   );
@@ -27,25 +27,27 @@ export function Transcript({ dialogue, playback }: { dialogue: Dialogue; playbac
   return (
     <ScrollView {...scrollProps}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        <View style={styles.scene}>
-          <View style={styles.sceneIcon}>
-            <Icon icon={MapPin} size={16} color="textMuted" />
+        <View ref={isAtStart ? targetRef : undefined} collapsable={false} style={styles.introduction}>
+          <View style={styles.scene}>
+            <View style={styles.sceneIcon}>
+              <Icon icon={MapPin} size={16} color="textMuted" />
+            </View>
+            <Text variant="caption" color="textMuted" accessibilityLanguage="ja" style={styles.sceneText}>
+              {dialogue.scene}
+            </Text>
           </View>
-          <Text variant="caption" color="textMuted" accessibilityLanguage="ja" style={styles.sceneText}>
-            {dialogue.scene}
-          </Text>
+          {state.mode === 'rolePlay' && (
+            <View style={styles.roles}>
+              <SectionLabel>{t('role')}</SectionLabel>
+              <SegmentedControl
+                label={t('role')}
+                options={speakers.map((label, value) => ({ label, value }))}
+                value={state.speakerIndex}
+                onChange={(speakerIndex) => dispatch({ type: 'setSpeaker', speakerIndex })}
+              />
+            </View>
+          )}
         </View>
-        {state.mode === 'rolePlay' && (
-          <View ref={isChoosingRole ? targetRef : undefined} collapsable={false} style={styles.roles}>
-            <SectionLabel>{t('role')}</SectionLabel>
-            <SegmentedControl
-              label={t('role')}
-              options={speakers.map((label, value) => ({ label, value }))}
-              value={state.speakerIndex}
-              onChange={(speakerIndex) => dispatch({ type: 'setSpeaker', speakerIndex })}
-            />
-          </View>
-        )}
         {lines.map((line, lineIndex) => (
           <View key={line.order} ref={lineIndex === followedLineIndex ? targetRef : undefined} collapsable={false}>
             <LineBubble
@@ -72,6 +74,7 @@ export function Transcript({ dialogue, playback }: { dialogue: Dialogue; playbac
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  introduction: { gap: spacing.md },
   scene: { flexDirection: 'row', gap: spacing.sm },
   sceneIcon: { paddingTop: spacing.xs / 2 },
   sceneText: { flex: 1 },

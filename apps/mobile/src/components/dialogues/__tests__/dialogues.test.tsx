@@ -10,7 +10,7 @@ let mockWakeLockCount = 0;
 
 jest.mock('expo-keep-awake', () => ({
   useKeepAwake: () =>
-    require('react').useEffect(() => {
+    jest.requireActual('react').useEffect(() => {
       mockWakeLockCount += 1;
       return () => void (mockWakeLockCount -= 1);
     }, []),
