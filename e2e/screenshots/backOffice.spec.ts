@@ -39,6 +39,7 @@ for (const { name: variantName, language, colorScheme, viewport } of VARIANTS) {
       const [unit] = content.units;
       const wordPath = `words/${content.words[0].id}`;
       const pathsByName = {
+        overview: '',
         industries: 'industries',
         industry: `industries/${unit.industryId}`,
         units: `units?industry_id=${unit.industryId}`,
@@ -61,7 +62,6 @@ for (const { name: variantName, language, colorScheme, viewport } of VARIANTS) {
       await openBackOffice(page, language);
       await capturePage('sign-in');
       await signInAsEditor(page);
-      await capturePage('overview');
       for (const [name, pagePath] of Object.entries(pathsByName)) {
         await page.goto(`${BACK_OFFICE_URL}/${pagePath}`);
         await capturePage(name);

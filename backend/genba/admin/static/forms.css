@@ -209,7 +209,7 @@ html:has(.form-actions) {
 
 .dialogue-line-fields .field {
   display: grid;
-  grid-template-columns: 132px minmax(0, 1fr);
+  grid-template-columns: 152px minmax(0, 1fr);
   align-items: center;
 }
 
@@ -248,4 +248,15 @@ html:has(.form-actions) {
 
 .differences th:first-child {
   width: 20%;
+}
+
+@media (max-width: 600px) {
+  .dialogue-line-fields .field {
+    display: flex;
+    align-items: stretch;
+  }
+}
+
+:is(input, select, textarea):disabled {
+  background-color: var(--background);
 }

@@ -178,7 +178,14 @@
 }
 
 .columns > .stack > .card {
+  display: flex;
+  flex-direction: column;
   flex-grow: 1;
+}
+
+.columns .empty-state {
+  margin-block: auto;
+  padding-block: 20px 40px;
 }
 
 .with-aside {

@@ -27,7 +27,7 @@
 }
 
 .item-table {
-  min-width: 720px;
+  min-width: 840px;
 }
 
 .item-table td:not(.nowrap, .numeric) {
