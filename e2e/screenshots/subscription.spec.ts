@@ -1,4 +1,4 @@
-import { pressButton, signIn } from '../support/devices';
+import { openTab, pressButton, signIn } from '../support/devices';
 import { createLearner } from '../support/learners';
 import { defineScreenshots } from '../support/screenshots';
 
@@ -53,4 +53,21 @@ defineScreenshots('Paywall', async ({ page, t, captureScreen }) => {
   await page.route('**/content?*', () => {});
   await pressButton(page, t('actions.retry'));
   await captureScreen('paywall-unlocking');
+});
+
+defineScreenshots('Subscription section', async ({ page, t, captureScreen }) => {
+  async function restorePurchases(expectedMessage) {
+    await pressButton(page, t('paywall:section.restore'));
+    await page.getByText(expectedMessage).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+  await signIn(page, await createLearner());
+  await openTab(page, t('tabs.MyPage'));
+  await pressButton(page, t('settings:title'));
+
+  await restorePurchases(t('paywall:outcomes.noSubscription', { store: t('paywall:stores.apple') }));
+  await captureScreen('subscription-free');
+
+  await page.evaluate(() => globalThis.genbaDev.billing.store.addRestorablePurchase());
+  await restorePurchases(t('paywall:outcomes.unlocked'));
+  await captureScreen('subscription-restored');
 });

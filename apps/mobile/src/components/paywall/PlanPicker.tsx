@@ -6,6 +6,8 @@ import { radii, sizes, spacing } from '../../theme';
 import { Badge, Checkmark, RaisedPressable, Skeleton, Text } from '../ui';
 
 const PLAN_HEIGHT = 72;
+/** On a narrow screen this moves every plan's price to its own line, not only the longest. */
+const MIN_DESCRIPTION_WIDTH = 150;
 
 interface PlanPickerProps {
   plans: Plan[];
@@ -83,7 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  description: { flexShrink: 1 },
+  description: { flexShrink: 1, minWidth: MIN_DESCRIPTION_WIDTH },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   price: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'baseline', columnGap: spacing.xs },
 });

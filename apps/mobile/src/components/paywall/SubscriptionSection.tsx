@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Crown from 'lucide-react-native/icons/crown';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -10,7 +13,7 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsPremium } from '../../stores/learnerSelectors';
 import { useColors } from '../../theme';
-import { Icon, IconTile, ListCard, ListRow, SectionLabel } from '../ui';
+import { Icon, ListCard, ListRow, SectionLabel } from '../ui';
 import { OutcomeNotice } from './OutcomeNotice';
 import { useBillingActions } from './useBillingActions';
 import { useManageSubscriptionUrl } from './useManageSubscriptionUrl';
@@ -36,6 +39,7 @@ export function SubscriptionSection() {
         <StatusRow />
         {!isPremium && (
           <ListRow
+            leading={<Icon icon={LockOpen} color="accentText" />}
             title={t('section.upgrade')}
             titleColor="accentText"
             trailing={<Icon icon={ChevronRight} color="textMuted" />}
@@ -46,12 +50,14 @@ export function SubscriptionSection() {
         {hasSubscribed && (
           <ListRow
             role="link"
+            leading={<Icon icon={CreditCard} color="brandText" />}
             title={t('section.manage')}
             trailing={<Icon icon={ExternalLink} size={18} color="textMuted" />}
             onPress={() => openUrl(manageUrl)}
           />
         )}
         <ListRow
+          leading={<Icon icon={RotateCcw} color="brandText" />}
           title={t('section.restore')}
           aria-busy={isRestoring}
           disabled={isRestoring}
@@ -74,7 +80,7 @@ function StatusRow() {
     new Date(premiumUntil).toLocaleDateString(locale, { year: 'numeric', month: 'long', day: 'numeric' });
   return (
     <ListRow
-      leading={<IconTile icon={Crown} />}
+      leading={<Icon icon={Crown} color="brandText" />}
       title={t(isPremium ? 'section.premiumPlan' : 'section.freePlan')}
       subtitle={date ? t(isPremium ? 'section.activeUntil' : 'section.endedOn', { date }) : t('section.freeScope')}
     />
