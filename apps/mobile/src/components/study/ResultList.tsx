@@ -10,6 +10,9 @@ import { Icon, ListCard, SectionLabel, Text } from '../ui';
 import { PhaseBadge } from '../words/WordBadges';
 import { StepMeter } from './StepIndicators';
 
+/** Fits a long single word. With less room, the status wraps below the word. */
+const MIN_WORD_WIDTH = 148;
+
 export function ResultList({ title, results }: { title: string; results: WordResult[] }) {
   if (results.length === 0) return null;
   return (
@@ -66,7 +69,7 @@ function ResultRow({ word, initialPhase, progress }: WordResult) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
-  word: { flexGrow: 1, flexShrink: 1 },
+  word: { flexGrow: 1, flexBasis: MIN_WORD_WIDTH },
   status: { marginLeft: 'auto', alignItems: 'flex-end', gap: spacing.xs },
   statusLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
