@@ -38,10 +38,7 @@ async function signInWithApple(page, subject) {
   await pressButton(page, 'Sign in with Apple');
 }
 
-test('acceptance 12: deleting the account erases every device, and signing in again fails', async ({
-  page,
-  openDevice,
-}) => {
+test('deleting the account erases every device, and signing in again fails', async ({ page, openDevice }) => {
   const learner = await createLearnerWithProgress();
   const wordId = learner.content.words[0].id;
   const devices = [page, await openDevice()];

@@ -6,7 +6,7 @@ import { VictoryPie } from 'victory-native';
 import { type PhaseCounts, PHASES } from '../../domain/phases';
 import { sumPhases } from '../../domain/phaseShares';
 import { durations, useColors } from '../../theme';
-import { CountUp, Entrance, Text } from '../ui';
+import { Entrance, Text } from '../ui';
 import { formatNumber } from './useMetricFormat';
 
 /** The diameter at the default text size. */
@@ -49,7 +49,7 @@ export function PhaseRing({ counts }: { counts: PhaseCounts }) {
           />
         </Svg>
       </Entrance>
-      <CountUp variant="serifTitle" value={memorisedCount} formatValue={formatNumber} />
+      <Text variant="serifTitle">{formatNumber(memorisedCount)}</Text>
       <Text variant="footnote" color="textMuted">
         {t('ring.memorised')}
       </Text>
