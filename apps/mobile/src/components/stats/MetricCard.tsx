@@ -30,7 +30,7 @@ export const MetricCard = memo(function MetricCard({ metric, stats }: { metric: 
       <View
         accessible
         role="heading"
-        aria-label={summary === null ? title : `${title}, ${summaryLabel} ${formatValue(summary)}`}
+        aria-label={summary === null ? undefined : `${title}, ${summaryLabel} ${formatValue(summary)}`}
         style={styles.header}
       >
         <Text variant="bodyStrong">{title}</Text>
