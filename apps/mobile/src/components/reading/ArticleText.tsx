@@ -49,6 +49,7 @@ export const ArticleText = memo(function ArticleText({
     <FlashList
       ref={listRef}
       data={paragraphs}
+      tabIndex={0}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<ArticleHeading article={article} />}
       onLoad={() => void revealInitialSelection()}

@@ -63,7 +63,7 @@ export function DictionarySheet({ lookup, article, onClose }: DictionarySheetPro
       }
     >
       <View style={styles.header}>
-        <View style={styles.title}>
+        <View tabIndex={0} style={styles.title}>
           <Text role="heading" variant="serifTitle" accessibilityLanguage="en">
             {lookup.text}
           </Text>

@@ -65,7 +65,7 @@ export function PhraseSheet({ initialPhrase, onSave, onClose }: PhraseSheetProps
       <Text role="heading" variant="heading">
         {t('phrase.title')}
       </Text>
-      <View style={styles.preview}>
+      <View tabIndex={0} style={styles.preview}>
         <Text variant="serifBody" color="textMuted" accessibilityLanguage="en">
           {joinTokens(tokens.slice(Math.max(0, firstIndex - CONTEXT_TOKEN_COUNT), firstIndex))}
           <Text variant="serifBody" style={styles.phrase}>

@@ -12,6 +12,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectIndustryContent } from '../../stores/catalogueSelectors';
 import type { RootState } from '../../stores/rootReducer';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { useIsEntering } from '../study/useIsEntering';
 import { Button, Entrance, Icon, ListCard, ListRow, ScreenFooter, ScreenScrollView, SectionLabel, Text } from '../ui';
 import { BookmarkButton } from '../words/BookmarkButton';
 import { ArticleCard } from './ArticleCard';
@@ -42,6 +43,7 @@ export function ReadingResult({ reading, onOpenArticle }: ReadingResultProps) {
   const { t } = useTranslation(['reading', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
+  const isEntering = useIsEntering();
   const { article, readingSec, previousAverageWpm, lookups } = reading;
   const nextArticle = useAppSelector((state) => selectNextUnreadArticle(state, article.industryId));
   const title = t(getUncountedReason(article.wordCount, readingSec) ? 'result.uncountedTitle' : 'result.title');
@@ -49,7 +51,7 @@ export function ReadingResult({ reading, onOpenArticle }: ReadingResultProps) {
 
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView tabIndex={0}>
         <View style={styles.hero}>
           <Entrance effect="pop" style={styles.emblem}>
             <Icon icon={BookOpenCheck} size={32} color="accentText" />
@@ -81,7 +83,8 @@ export function ReadingResult({ reading, onOpenArticle }: ReadingResultProps) {
           </>
         )}
       </ScreenScrollView>
-      <ScreenFooter>
+      {/* Done appears where Finish was, so it ignores the second tap of a double tap. */}
+      <ScreenFooter style={isEntering && styles.inert}>
         <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
       </ScreenFooter>
     </>
@@ -102,5 +105,6 @@ function LookupRow({ lookup, article }: { lookup: Lookup; article: Article }) {
 
 const useStyles = createStylesHook((colors) => ({
   hero: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xl, paddingBottom: spacing.xs },
+  inert: { pointerEvents: 'none' },
   emblem: { padding: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.accentTint },
 }));

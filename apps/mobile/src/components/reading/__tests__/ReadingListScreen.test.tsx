@@ -1,5 +1,6 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
 import { createServer } from '@genba/dev/testing/createDevice';
+import { advanceTimers } from '@genba/dev/testing/renderApp';
 import {
   LONG_ARTICLE_TITLE,
   pressByLabel,
@@ -11,6 +12,7 @@ import {
 import { screen } from '@testing-library/react-native';
 
 import { createProgress } from '../../../domain/phases';
+import { ENTRY_DURATION_MS } from '../../study/useIsEntering';
 
 function getCard(title) {
   return screen.getByRole('button', { name: title });
@@ -40,6 +42,7 @@ test('a finished article shows its last WPM', async () => {
   const app = await renderReader();
   await app.advanceClock(60_000);
   await pressByLabel('Finish');
+  await advanceTimers(ENTRY_DURATION_MS);
   await pressByLabel('Done');
   expect(getCard(SHORT_ARTICLE_TITLE)).toHaveTextContent(/207 WPM/);
 });

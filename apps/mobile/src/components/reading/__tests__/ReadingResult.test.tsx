@@ -52,6 +52,12 @@ test.each([
   expect(screen.getByText('1:05')).toBeOnTheScreen();
 });
 
+test('a double tap on Finish does not close the result', async () => {
+  await finishAfter(await renderReader(), 60);
+  await pressByLabel('Done');
+  expect(screen.getByText('Well read!')).toBeOnTheScreen();
+});
+
 test('leaving without Finish stores study time and no reading speed', async () => {
   const app = await renderReader();
   await app.advanceClock(45_000);
@@ -62,10 +68,10 @@ test('leaving without Finish stores study time and no reading speed', async () =
 
 test('a word that was looked up twice is listed once, one tap from a bookmark', async () => {
   const app = await renderReader();
-  for (const name of ['traveled', 'traveled']) {
-    await pressByText(name);
-    await pressByLabel('Close');
-  }
+  await pressByText('traveled');
+  await pressByLabel('Close');
+  await pressByText('traveled');
+  await pressByLabel('Close');
   await finishAfter(app, 60);
   await pressByLabel('Bookmark');
   expect(Object.values(app.server.tables.bookmarks)).toMatchObject([
