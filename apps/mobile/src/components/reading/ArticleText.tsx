@@ -1,16 +1,19 @@
 import type { Article } from '@genba/api-types';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Paragraph, TextSelection } from '../../domain/paragraphs';
 import type { TermIndex } from '../../domain/terms';
 import { useAppSelector } from '../../hooks/useStore';
 import { spacing } from '../../theme';
 import { ArticleHeading } from './ArticleHeading';
-import { ParagraphView, type TextGesture } from './ParagraphView';
+import { ParagraphView, PlainParagraph, type TextGesture } from './ParagraphView';
 import type { TokenCursor } from './TokenCursor';
 import { type ParagraphListRef, useArticleScroll } from './useArticleScroll';
+
+/** More tokens than the tallest phone shows at the smallest text size. */
+const FIRST_SCREEN_TOKEN_COUNT = 250;
 
 interface ArticleTextProps {
   listRef: ParagraphListRef;
@@ -38,6 +41,7 @@ export const ArticleText = memo(function ArticleText({
   const fontSize = useAppSelector((state) => state.preferences.readerFontSize);
   const { revealParagraph, revealLine, setIsDragging } = useArticleScroll(listRef, paragraphs, cursor);
   const [scrollTarget, setScrollTarget] = useState<TextSelection | null>(null);
+  const isInteractive = useDeferredValue(true, false);
 
   async function revealInitialSelection(): Promise<void> {
     if (!initialSelection) return;
@@ -45,6 +49,19 @@ export const ArticleText = memo(function ArticleText({
     setScrollTarget(initialSelection);
   }
 
+  // The first frame is plain text, so the screen opens without waiting for a view per token.
+  if (!isInteractive) {
+    return (
+      <View style={[styles.content, styles.firstScreen]}>
+        <ArticleHeading article={article} />
+        {paragraphs
+          .filter(({ firstTokenIndex }) => firstTokenIndex < FIRST_SCREEN_TOKEN_COUNT)
+          .map(({ text }, index) => (
+            <PlainParagraph key={index} text={text} fontSize={fontSize} />
+          ))}
+      </View>
+    );
+  }
   return (
     <FlashList
       ref={listRef}
@@ -72,4 +89,7 @@ export const ArticleText = memo(function ArticleText({
   );
 });
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
+  firstScreen: { flex: 1, overflow: 'hidden' },
+});

@@ -7,7 +7,7 @@ import { findTerms, type TermIndex } from '../../domain/terms';
 import { isInRange, splitTokens, type TokenRange } from '../../domain/tokenizer';
 import { Text } from '../ui';
 import type { TokenCursor } from './TokenCursor';
-import { getReaderTextStyle, type RangePosition, type TokenHandlers, TokenView } from './TokenView';
+import { getReaderTextStyle, type RangePosition, SPACE_WIDTH_RATIO, type TokenHandlers, TokenView } from './TokenView';
 
 /** A tap, a long press, or the screen-reader action that stands for each. */
 export type TextGesture = 'press' | 'longPress' | 'lookUpAction' | 'bookmarkAction';
@@ -29,6 +29,17 @@ interface ParagraphViewProps {
 function getRangePosition(index: number, range: TokenRange | null): RangePosition {
   if (!isInRange(index, range)) return null;
   return index === range?.lastIndex ? 'last' : 'inner';
+}
+
+/** Text without tap targets. The right padding stands for the space that ends each token, so lines break alike. */
+export function PlainParagraph({ text, fontSize }: { text: string; fontSize: number }) {
+  return (
+    <View style={{ paddingRight: SPACE_WIDTH_RATIO * fontSize, paddingBottom: fontSize }}>
+      <Text variant="serifBody" textBreakStrategy="simple" style={getReaderTextStyle(fontSize)}>
+        {text}
+      </Text>
+    </View>
+  );
 }
 
 /** A wrapping row of tokens, which a screen reader reads as one element. */
@@ -58,13 +69,7 @@ export const ParagraphView = memo(function ParagraphView({
     [onGesture, onRevealLine, paragraphIndex, tokens],
   );
 
-  if (tokens.length === 0) {
-    return (
-      <Text variant="serifBody" isCentered style={[getReaderTextStyle(fontSize), { paddingBottom: fontSize }]}>
-        {paragraph.text}
-      </Text>
-    );
-  }
+  if (tokens.length === 0) return <PlainParagraph text={paragraph.text} fontSize={fontSize} />;
   return (
     <View
       ref={viewRef}

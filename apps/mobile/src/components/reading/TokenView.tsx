@@ -9,7 +9,7 @@ import type { TokenCursor } from './TokenCursor';
 
 const LONG_PRESS_DELAY_MS = 400;
 const LINE_HEIGHT_RATIO = 1.7;
-const SPACE_WIDTH_RATIO = 0.23;
+export const SPACE_WIDTH_RATIO = 0.23;
 const HIGHLIGHT_OUTSET = 2;
 const UNDERLINE_WIDTH = 2;
 
