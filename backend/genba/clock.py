@@ -6,7 +6,9 @@ EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 
 def truncate_to_milliseconds(value: datetime) -> datetime:
-    return value.replace(microsecond=value.microsecond // 1000 * 1000)
+    # `replace` is slow, and every time in a response has already been truncated.
+    excess_microseconds = value.microsecond % 1000
+    return value.replace(microsecond=value.microsecond - excess_microseconds) if excess_microseconds else value
 
 
 def get_current_time() -> datetime:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy import URL, Engine, Result, create_engine, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 SessionFactory = sessionmaker[Session]
@@ -40,3 +40,9 @@ def create_session_factory(engine: Engine) -> SessionFactory:
     connection is held while its request waits for a thread.
     """
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def fetch_dictionaries(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Return the rows by column name. This is several times faster than `Row._asdict` or `Result.mappings`."""
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]

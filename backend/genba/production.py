@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from genba.config import Settings
 from genba.context import AppContext
 from genba.database import create_database_engine, create_session_factory
+from genba.garbage_collection import tune_garbage_collector
 from genba.integrations.app_store import AppStoreClient
 from genba.integrations.apple_sign_in import AppleIdClient
 from genba.integrations.google_play import GooglePlayClient
@@ -40,4 +41,5 @@ def create_production_context(settings: Settings) -> AppContext:
 
 def create_production_app() -> FastAPI:
     configure_logging()
+    tune_garbage_collector()
     return create_app(create_production_context(Settings()))

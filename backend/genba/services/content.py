@@ -7,11 +7,11 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, select
+from sqlalchemy import ColumnElement, Executable, select
 from sqlalchemy.orm import Session
 
 from genba.clock import EPOCH
-from genba.database import SessionFactory
+from genba.database import SessionFactory, fetch_dictionaries
 from genba.models import Article, ContentItem, ContentMove, ContentType, Dialogue, DialogueLine, Industry, Unit, Word
 from genba.schemas import content as schemas
 from genba.services.catalogue_write import get_catalogue_version
@@ -36,8 +36,8 @@ class ContentQuery:
     is_premium: bool
     can_synthesize: bool
 
-    def is_locked(self, row: Row[Any]) -> bool:
-        return not (row.is_free or self.is_premium)
+    def is_locked(self, row: dict[str, Any]) -> bool:
+        return not (row["is_free"] or self.is_premium)
 
 
 def list_industries(session: Session) -> list[schemas.Industry]:
@@ -109,14 +109,17 @@ class _ChangeReader:
             conditions.append(model.__table__.c.industry_id == industry_id)
         return conditions
 
-    def _select_visible_rows(self, content_type: ContentType, statement: Any) -> list[Row[Any]]:
+    def _fetch_rows(self, statement: Executable) -> list[dict[str, Any]]:
+        return fetch_dictionaries(self.session.connection().execute(statement))
+
+    def _select_visible_rows(self, content_type: ContentType, statement: Executable) -> list[dict[str, Any]]:
         """Return the rows that learners can see, and record a tombstone for each of the others."""
         visible_rows = []
-        for row in self.session.execute(statement):
-            if row.deleted_at is None and (content_type is not ContentType.ARTICLE or row.is_published):
+        for row in self._fetch_rows(statement):
+            if row["deleted_at"] is None and (content_type is not ContentType.ARTICLE or row["is_published"]):
                 visible_rows.append(row)
             elif self.query.since is not None:
-                self.tombstones.append(schemas.Tombstone(type=content_type, id=row.id))
+                self.tombstones.append(schemas.Tombstone(type=content_type, id=row["id"]))
         return visible_rows
 
     def _build_audio_url(self, recording_id: str | None, speech_clip_id: str | None) -> str | None:
@@ -124,12 +127,12 @@ class _ChangeReader:
 
     def _read_industries(self) -> list[dict[str, Any]]:
         statement = select(Industry.__table__).where(*self._build_conditions(Industry)).order_by(Industry.sort_order)
-        return [row._asdict() for row in self._select_visible_rows(ContentType.INDUSTRY, statement)]
+        return self._select_visible_rows(ContentType.INDUSTRY, statement)
 
     def _read_units(self) -> list[dict[str, Any]]:
         statement = select(Unit.__table__).where(*self._build_conditions(Unit)).order_by(Unit.sort_order)
         rows = self._select_visible_rows(ContentType.UNIT, statement)
-        return [row._asdict() | {"is_locked": self.query.is_locked(row)} for row in rows]
+        return [row | {"is_locked": self.query.is_locked(row)} for row in rows]
 
     def _read_words(self) -> list[dict[str, Any]]:
         statement = (
@@ -140,31 +143,31 @@ class _ChangeReader:
         )
         return [self._build_word(row) for row in self._select_visible_rows(ContentType.WORD, statement)]
 
-    def _build_word(self, row: Row[Any]) -> dict[str, Any]:
+    def _build_word(self, row: dict[str, Any]) -> dict[str, Any]:
         if self.query.is_locked(row):
-            return row._asdict() | _LOCKED_WORD_FIELDS | {"is_locked": True}
-        return row._asdict() | {
-            "audio_url": self._build_audio_url(row.recording_id, row.speech_clip_id),
-            "example_audio_url": self._build_audio_url(row.example_recording_id, row.example_speech_clip_id),
+            return row | _LOCKED_WORD_FIELDS | {"is_locked": True}
+        return row | {
+            "audio_url": self._build_audio_url(row["recording_id"], row["speech_clip_id"]),
+            "example_audio_url": self._build_audio_url(row["example_recording_id"], row["example_speech_clip_id"]),
             "is_locked": False,
         }
 
     def _read_dialogues(self) -> list[dict[str, Any]]:
         conditions = self._build_conditions(Dialogue)
         lines: defaultdict[UUID, list[dict[str, Any]]] = defaultdict(list)
-        for line in self.session.execute(
+        for line in self._fetch_rows(
             select(DialogueLine.__table__).join(Dialogue).where(*conditions).order_by(DialogueLine.order)
         ):
-            audio_url = self._build_audio_url(line.recording_id, line.speech_clip_id)
-            lines[line.dialogue_id].append(line._asdict() | {"audio_url": audio_url})
+            audio_url = self._build_audio_url(line["recording_id"], line["speech_clip_id"])
+            lines[line["dialogue_id"]].append(line | {"audio_url": audio_url})
 
         statement = select(Dialogue.__table__).where(*conditions).order_by(Dialogue.sort_order)
         return [
-            row._asdict()
+            row
             | {
                 "is_locked": self.query.is_locked(row),
-                "line_count": len(lines[row.id]),
-                "lines": [] if self.query.is_locked(row) else lines[row.id],
+                "line_count": len(lines[row["id"]]),
+                "lines": [] if self.query.is_locked(row) else lines[row["id"]],
             }
             for row in self._select_visible_rows(ContentType.DIALOGUE, statement)
         ]
@@ -173,7 +176,7 @@ class _ChangeReader:
         statement = (
             select(Article.__table__).where(*self._build_conditions(Article)).order_by(Article.published_at.desc())
         )
-        return [row._asdict() for row in self._select_visible_rows(ContentType.ARTICLE, statement)]
+        return self._select_visible_rows(ContentType.ARTICLE, statement)
 
     def _read_moves(self) -> list[schemas.Tombstone]:
         if self.query.since is None or self.query.industry_id is None:

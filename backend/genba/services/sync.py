@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import Connection, Insert, Select, or_, update
 from sqlalchemy.orm import Session
 
+from genba.database import fetch_dictionaries
 from genba.errors import AccountDeletedError
 from genba.models import User
 from genba.schemas.base import ApiModel
@@ -108,8 +109,7 @@ def _select_page(
     if last_revision == cursor:
         return []
     result = connection.execute(statement, {"user_id": user_id, "cursor": cursor, "last_revision": last_revision})
-    names = list(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result.all()]
+    return fetch_dictionaries(result)
 
 
 def _select_settings(connection: Connection, user_id: UUID) -> dict[str, Any]:
