@@ -32,30 +32,37 @@ def sync_learner_data(session: Session, user_id: UUID, request: SyncRequest) -> 
     is_cursor_ahead = request.cursor > user.revision or any(request.cursor in gap for gap in user.lost_revisions)
     cursor = 0 if is_cursor_ahead else request.cursor
 
-    known_progress, unknown_word_rejections = _partition_by_known_word(connection, request.progress)
     next_revision = user.revision + 1
-    row_changes = [
-        _merge_rows(connection, statements.MERGE_PROGRESS, user_id, next_revision, known_progress),
-        _merge_rows(connection, statements.MERGE_BOOKMARKS, user_id, next_revision, request.bookmarks),
-        _merge_rows(connection, statements.MERGE_EVENTS, user_id, next_revision, request.events),
-    ]
+    progress_count = _merge_rows(connection, statements.MERGE_PROGRESS, user_id, next_revision, request.progress)
+    bookmark_count = _merge_rows(connection, statements.MERGE_BOOKMARKS, user_id, next_revision, request.bookmarks)
+    event_count = _merge_rows(connection, statements.MERGE_EVENTS, user_id, next_revision, request.events)
+    is_all_progress_stored = progress_count == len(request.progress)
+    unknown_word_rejections = [] if is_all_progress_stored else _reject_unknown_words(connection, request.progress)
     has_settings_change = _merge_settings(connection, user_id, next_revision, request.settings)
     revision = user.revision
-    if has_settings_change or any(row_changes):
+    if has_settings_change or progress_count or bookmark_count or event_count:
         revision = next_revision
         connection.execute(statements.UPDATE_REVISION, {"user_id": user_id, "next_revision": revision})
         publish_event(session, LiveEvent.LEARNER, user_id)
 
     last_revision = _find_page_end(connection, user_id, cursor, revision)
+
+    def select_page(statement: Select[Any], changed_count: int) -> list[dict[str, Any]]:
+        # A device that was up to date can lack only what this request changed.
+        if cursor == user.revision and changed_count == 0:
+            return []
+        parameters = {"user_id": user_id, "cursor": cursor, "last_revision": last_revision}
+        return fetch_dictionaries(connection.execute(statement, parameters))
+
     has_unseen_settings = has_settings_change or user.settings_revision > cursor
     return SyncResponse.model_validate(
         {
             "cursor": last_revision,
             "has_more": last_revision < revision,
             "is_cursor_ahead": is_cursor_ahead,
-            "progress": _select_page(connection, statements.SELECT_PROGRESS, user_id, cursor, last_revision),
-            "bookmarks": _select_page(connection, statements.SELECT_BOOKMARKS, user_id, cursor, last_revision),
-            "events": _select_page(connection, statements.SELECT_EVENTS, user_id, cursor, last_revision),
+            "progress": select_page(statements.SELECT_PROGRESS, progress_count),
+            "bookmarks": select_page(statements.SELECT_BOOKMARKS, bookmark_count),
+            "events": select_page(statements.SELECT_EVENTS, event_count),
             "settings": _select_settings(connection, user_id) if has_unseen_settings else None,
             "premium_until": user.premium_until,
             "rejected": [*request.rejected, *unknown_word_rejections],
@@ -63,28 +70,22 @@ def sync_learner_data(session: Session, user_id: UUID, request: SyncRequest) -> 
     )
 
 
-def _partition_by_known_word(
-    connection: Connection, rows: list[WordProgress]
-) -> tuple[list[WordProgress], list[RejectedRow]]:
-    if not rows:
-        return [], []
-    word_ids = [row.word_id for row in rows]
-    unknown_ids = set(connection.scalars(statements.SELECT_UNKNOWN_WORD_IDS, {"word_ids": word_ids}))
-    rejections = [
+def _reject_unknown_words(connection: Connection, rows: list[WordProgress]) -> list[RejectedRow]:
+    unknown_ids = connection.scalars(statements.SELECT_UNKNOWN_WORD_IDS, {"word_ids": [row.word_id for row in rows]})
+    return [
         RejectedRow(collection=SyncCollection.PROGRESS, id=str(word_id), field="wordId")
-        for word_id in sorted(unknown_ids)
+        for word_id in sorted(set(unknown_ids))
     ]
-    return [row for row in rows if row.word_id not in unknown_ids], rejections
 
 
 def _merge_rows(
     connection: Connection, statement: Insert, user_id: UUID, revision: int, rows: Sequence[ApiModel]
-) -> bool:
-    """Return whether any stored row changed."""
+) -> int:
+    """Return the number of stored rows that changed."""
     if not rows:
-        return False
+        return 0
     parameters = {"user_id": user_id, "revision": revision, **encode_json_rows(rows)}
-    return connection.execute(statement, parameters).rowcount > 0
+    return connection.execute(statement, parameters).rowcount
 
 
 def _merge_settings(connection: Connection, user_id: UUID, revision: int, patch: UserSettingsPatch | None) -> bool:
@@ -101,15 +102,6 @@ def _find_page_end(connection: Connection, user_id: UUID, cursor: int, revision:
         return revision
     parameters = {"user_id": user_id, "cursor": cursor, "page_rows": PAGE_ROWS}
     return min(connection.scalar(statements.SELECT_PAGE_END, parameters) or revision, revision)
-
-
-def _select_page(
-    connection: Connection, statement: Select[Any], user_id: UUID, cursor: int, last_revision: int
-) -> list[dict[str, Any]]:
-    if last_revision == cursor:
-        return []
-    result = connection.execute(statement, {"user_id": user_id, "cursor": cursor, "last_revision": last_revision})
-    return fetch_dictionaries(result)
 
 
 def _select_settings(connection: Connection, user_id: UUID) -> dict[str, Any]:

@@ -54,6 +54,11 @@ def _build_timestamp_merge_key(row: Columns) -> list[ColumnElement[Any]]:
     return [row.updated_at]
 
 
+def _is_known_word(word_id: ColumnElement[Any]) -> ColumnElement[bool]:
+    """A removed word counts as known, because it keeps its progress."""
+    return exists().where(Word.id == word_id)
+
+
 def _list_client_columns(model: type[SyncedRow]) -> list[ColumnElement[Any]]:
     return [table_column for table_column in model.__table__.c if table_column.name not in _SERVER_COLUMN_NAMES]
 
@@ -69,6 +74,9 @@ def _build_merge(model: type[SyncedRow], id_name: str, build_merge_key: MergeKey
         .ext(distinct_on(pushed.c[id_name]))
         .order_by(pushed.c[id_name], *(part.desc() for part in build_merge_key(pushed.c)))
     )
+    if model is WordProgress:
+        # Leaves out the rows that `SELECT_UNKNOWN_WORD_IDS` reports, which would violate the foreign key.
+        greatest_rows = greatest_rows.where(_is_known_word(pushed.c.word_id))
     statement = insert(model).from_select([*_SERVER_COLUMN_NAMES, *names], greatest_rows)
     return statement.on_conflict_do_update(
         index_elements=["user_id", id_name],
@@ -115,5 +123,4 @@ UPDATE_REVISION = update(User).where(User.id == _USER_ID).values(revision=bindpa
 SELECT_SETTINGS = select(*(getattr(User, name) for name in UserSettings.model_fields)).where(User.id == _USER_ID)
 
 _pushed_word_id = func.unnest(bindparam("word_ids", type_=ARRAY(Uuid))).column_valued("word_id")
-# A removed word counts as known, because it keeps its progress.
-SELECT_UNKNOWN_WORD_IDS = select(_pushed_word_id).where(~exists().where(Word.id == _pushed_word_id))
+SELECT_UNKNOWN_WORD_IDS = select(_pushed_word_id).where(~_is_known_word(_pushed_word_id))
