@@ -7,6 +7,8 @@ export interface DevSettings {
   /** Defaults to port 8000 of the machine that serves the bundle. */
   apiUrl?: string;
   clockOffsetMs?: number;
+  /** What layouts read as the system font scale. A browser always reports 1. */
+  fontScale?: number;
   isPanelHidden?: boolean;
 }
 

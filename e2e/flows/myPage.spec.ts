@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { advanceClock, expect, openTab, pressButton, signIn, test } from '../support/devices';
+import { advanceClock, expect, freezeMonotonicClock, openTab, pressButton, signIn, test } from '../support/devices';
 import { buildProgress, createLearner, DAY_MS } from '../support/learners';
 import { openArticle } from '../support/reader';
 import { excludeOtherWords, leaveFeedback, startSession, typeSpelling } from '../support/study';
@@ -43,12 +43,7 @@ test('spelling a word updates the phase ring', async ({ page }) => {
 
 test('600 words read in 3 minutes are 200 WPM for today', async ({ page }) => {
   await signIn(page, await createLearner());
-  await page.evaluate(() => {
-    const { clock } = globalThis.genbaDev;
-    const baseTime = clock.getMonotonicTime();
-    // Only `advanceClock` adds to the reading time.
-    clock.getMonotonicTime = () => baseTime + clock.offsetMs;
-  });
+  await freezeMonotonicClock(page);
   await openArticle(page);
   await advanceClock(page, 180_000);
   await pressButton(page, 'Finish');

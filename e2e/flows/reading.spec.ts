@@ -1,17 +1,17 @@
-import { advanceClock, expect, openTab, pressButton, setForeground, signIn, test } from '../support/devices';
+import {
+  advanceClock,
+  expect,
+  freezeMonotonicClock,
+  openTab,
+  pressButton,
+  setForeground,
+  signIn,
+  test,
+} from '../support/devices';
 import { createLearner } from '../support/learners';
 import { ARTICLE_TITLE, getToken, longPressToken, openArticle, scrollUntilMounted } from '../support/reader';
 
 const MINUTE_MS = 60_000;
-
-/** Stops real time from adding to durations, so that only `advanceClock` does. */
-function freezeMonotonicClock(page) {
-  return page.evaluate(() => {
-    const { clock } = globalThis.genbaDev;
-    const baseTime = clock.getMonotonicTime() - clock.offsetMs;
-    clock.getMonotonicTime = () => baseTime + clock.offsetMs;
-  });
-}
 
 async function startReading(page) {
   const learner = await createLearner();

@@ -52,6 +52,15 @@ export function advanceClock(page, durationMs) {
   return page.evaluate((milliseconds) => globalThis.genbaDev.clock.advanceTime(milliseconds), durationMs);
 }
 
+/** Stops real time from adding to durations, so that only `advanceClock` does. */
+export function freezeMonotonicClock(page) {
+  return page.evaluate(() => {
+    const { clock } = globalThis.genbaDev;
+    const baseTime = clock.getMonotonicTime() - clock.offsetMs;
+    clock.getMonotonicTime = () => baseTime + clock.offsetMs;
+  });
+}
+
 /** Sends the app to the background, or brings it back. */
 export function setForeground(page, isForeground) {
   return page.evaluate(

@@ -54,20 +54,31 @@ async function emulateSafeArea(page, height) {
   await (await page.context().newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-/** A browser has no system font scale, so this scales text as the app's `Text` limits let a phone do. */
+/** A browser has no system font scale, so this scales each text up to its `maxFontSizeMultiplier`, as a phone does. */
 function emulateFontScale(fontScale) {
+  if (location.protocol !== 'http:') return;
+  localStorage.setItem(
+    'dev/settings',
+    JSON.stringify({ ...JSON.parse(localStorage.getItem('dev/settings')), fontScale }),
+  );
+
+  // react-native-web leaves the prop out of the DOM, so it is read from the element's React fiber.
+  function getMaxScale(element) {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    return fiber?.memoizedProps.maxFontSizeMultiplier ?? fontScale;
+  }
+
   const scaledElements = new WeakSet();
   new MutationObserver(() => {
-    const elements = [
-      ...document.querySelectorAll('#root ~ div [dir=auto], #root [dir=auto], [dir=auto] span, input, textarea'),
-    ];
-    const pending = elements.filter((element) => !scaledElements.has(element) && !element.closest('[role=tablist]'));
+    const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')];
+    const pending = elements.filter((element) => !scaledElements.has(element));
     const metrics = pending
       .map((element) => getComputedStyle(element))
       .map(({ fontSize, lineHeight }) => [parseFloat(fontSize), parseFloat(lineHeight)]);
     pending.forEach((element, index) => {
       const [fontSize, lineHeight] = metrics[index];
-      const scale = fontSize >= 22 ? Math.min(fontScale, 1.3) : fontScale;
+      const scale = Math.min(fontScale, getMaxScale(element));
       scaledElements.add(element);
       element.style.fontSize = `${fontSize * scale}px`;
       if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;

@@ -13,8 +13,8 @@ import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const AUTOSAVE_INTERVAL_MS = 10_000;
-/** A shorter visit without results is not stored, so that a stray tap does not count as a study day. */
-const MIN_DURATION_SEC = 5;
+/** A shorter visit without results is not stored, so that a stray tap or a skipped quiz is not a study day. */
+const MIN_DURATION_SEC_BY_KIND = { quiz: Infinity, dialogue: 5, reading: 5 };
 
 type EventSource = Pick<StudyEvent, 'kind' | 'sourceId'>;
 type EventResults = Pick<StudyEvent, 'wordsStudied' | 'readingWords' | 'readingSec'>;
@@ -47,7 +47,7 @@ function createRecorder(source: EventSource, clock: Clock, dispatch: AppDispatch
     saveEvent(results?: Partial<EventResults>): void {
       if (results) savedResults = { ...savedResults, ...results };
       const durationSec = getDurationSec();
-      if (savedResults || durationSec >= MIN_DURATION_SEC)
+      if (savedResults || durationSec >= MIN_DURATION_SEC_BY_KIND[source.kind])
         dispatch(saveStudyEvent({ ...event, ...savedResults, durationSec }));
     },
     setRunning(isRunning: boolean): void {

@@ -8,6 +8,10 @@ export const fontFamilies = {
   mono: 'JetBrainsMono_600SemiBold',
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+/** For text that is already large, and for labels in a row that cannot wrap: at 200% one word would not fit. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 /** `serif*` variants are for English text and numbers; the others use the system font. */
 export const textVariants = {
   title: { fontSize: 28, lineHeight: 38, fontWeight: '700' },

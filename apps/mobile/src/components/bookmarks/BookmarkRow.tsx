@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { createStylesHook, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { Icon, IconButton, Text, Touchable, TouchableCard } from '../ui';
 import { BookmarkSource } from './BookmarkSource';
 
@@ -50,7 +50,7 @@ export const BookmarkRow = memo(function BookmarkRow({
       {isSwiped && (
         <Touchable onPress={() => onDelete(bookmark)} style={styles.deleteButton}>
           <Icon icon={Trash} color="surface" />
-          <Text variant="captionStrong" color="surface" maxFontSizeMultiplier={1.3}>
+          <Text variant="captionStrong" color="surface" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('delete')}
           </Text>
         </Touchable>

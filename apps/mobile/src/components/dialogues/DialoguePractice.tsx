@@ -1,6 +1,5 @@
 import type { Dialogue } from '@genba/api-types';
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import Languages from 'lucide-react-native/icons/languages';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useStudyEvent } from '../../hooks/useStudyEvent';
 import { preferencesChanged } from '../../stores/preferencesSlice';
-import { Chip, StackHeader } from '../ui';
+import { Chip, KeepAwake, StackHeader } from '../ui';
 import { PlaybackPanel } from './PlaybackPanel';
 import { Transcript } from './Transcript';
 import { useDialoguePlayback } from './useDialoguePlayback';
@@ -67,9 +66,4 @@ function TranslationChip() {
       onPress={() => dispatch(preferencesChanged({ isTranslationVisible: !isVisible }))}
     />
   );
-}
-
-function KeepAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PlaybackStage } from '../../domain/dialoguePlayback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { preferencesChanged } from '../../stores/preferencesSlice';
-import { sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import { Chip, Icon, type IconComponent, ProgressBar, Text } from '../ui';
 import type { DialoguePlayback } from './useDialoguePlayback';
 
@@ -34,7 +34,7 @@ export function PlaybackStatus({ playback, lineCount }: { playback: DialoguePlay
   return (
     <View style={styles.row}>
       <Icon icon={icon} size={18} color={color} />
-      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.3} style={styles.message}>
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.message}>
         {t(`status.${message}`, { number: lineIndex + 1, total: lineCount })}
       </Text>
       {stage === 'repeating' ? (

@@ -13,7 +13,8 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const isPremium = useAppSelector(selectIsPremium);
 
   function leavePaywall(): void {
-    if (destination) navigation.dispatch(StackActions.replace(destination.name, destination.params));
+    // `popTo` returns to the destination if it is already open, and otherwise replaces this screen with it.
+    if (destination) navigation.dispatch(StackActions.popTo(destination.name, destination.params));
     else navigation.goBack();
   }
 

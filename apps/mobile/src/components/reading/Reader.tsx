@@ -1,13 +1,12 @@
 import type { Article } from '@genba/api-types';
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findText, splitParagraphs } from '../../domain/paragraphs';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { useStudyEvent } from '../../hooks/useStudyEvent';
-import { StackHeader, useToast } from '../ui';
+import { KeepAwake, StackHeader, useToast } from '../ui';
 import { ArticleText } from './ArticleText';
 import { DictionarySheet } from './DictionarySheet';
 import { PhraseSheet } from './PhraseSheet';
@@ -105,10 +104,4 @@ export function Reader({ article, highlightText, onFinish }: ReaderProps) {
       )}
     </>
   );
-}
-
-/** Keeps the screen on while it is mounted. */
-function KeepAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { listChartPoints } from '../../domain/metricSeries';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { Text, Touchable } from '../ui';
 import { ChartFrame } from './ChartFrame';
 import { buildChartLayout, type ChartProps } from './chartLayout';
@@ -50,7 +51,7 @@ export function WeekChart(props: ChartProps) {
             color={index === selectedIndex ? 'text' : 'textMuted'}
             isCentered
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.column}
           >
             {formatDate(date, 'weekday')}

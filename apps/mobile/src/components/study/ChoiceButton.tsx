@@ -3,7 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { createStylesHook, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { Icon, RaisedPressable, Text } from '../ui';
 
 const MARK_SIZE = 22;
@@ -42,7 +42,7 @@ export function ChoiceButton({ choice, number, status, isCompact, isDisabled, on
       contentStyle={[styles.content, isCompact && styles.compact]}
     >
       <View style={styles.number}>
-        <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {number}
         </Text>
       </View>

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { isResponseCorrect, type Question } from '../../domain/questions';
 import type { Answer } from '../../domain/studySession';
+import { useIsEntering } from '../../hooks/useIsEntering';
 import { spacing } from '../../theme';
 import { ScreenScrollView, TextButton } from '../ui';
 import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
 import { ChoicePrompt } from './ChoicePrompt';
-import { useIsEntering } from './useIsEntering';
 import { useIsShortScreen } from './useQuestionLayout';
 
 export interface QuestionProps {

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isRequeuePending, type StudySession } from '../../domain/studySession';
+import { ENTRY_DURATION_MS } from '../../hooks/useIsEntering';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useAppSelector } from '../../hooks/useStore';
 import { sizes, spacing, textVariants } from '../../theme';
@@ -9,7 +10,6 @@ import { StorageFailureNotice } from '../words/DeviceNotices';
 import { ChoiceQuestion, type QuestionProps } from './ChoiceQuestion';
 import { FeedbackPanel } from './FeedbackPanel';
 import { SpellingQuestion } from './SpellingQuestion';
-import { ENTRY_DURATION_MS } from './useIsEntering';
 
 interface SessionQuestionProps {
   session: StudySession;

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { getNextDueTime, isDue } from '../../domain/phases';
 import type { StudySession, WordResult } from '../../domain/studySession';
 import { useFormatDueTime } from '../../hooks/useFormatDueTime';
+import { useIsEntering } from '../../hooks/useIsEntering';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectNow } from '../../stores/deviceSlice';
 import { createStylesHook, durations, radii, spacing } from '../../theme';
@@ -17,7 +18,6 @@ import { Card, CountUp, Entrance, Icon, Notice, ScreenFooter, ScreenScrollView, 
 import { OfflineNotice, StorageFailureNotice } from '../words/DeviceNotices';
 import { ResultList } from './ResultList';
 import { useAnnouncement } from './useAnnouncement';
-import { useIsEntering } from './useIsEntering';
 import { useIsShortScreen } from './useQuestionLayout';
 
 interface SessionSummaryProps {

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, type TextInputProps, View } from 'react-native';
+import { Platform, type ScrollView, type TextInputProps, View } from 'react-native';
 
 import { compareSpelling, normalizeSpelling } from '../../domain/spelling';
+import { useIsEntering } from '../../hooks/useIsEntering';
 import { createStylesHook, fontFamilies, radii, sizes, spacing, textVariants } from '../../theme';
-import { Button, TextButton, TextField } from '../ui';
+import { Button, ScreenScrollView, TextButton, TextField } from '../ui';
 import type { QuestionProps } from './ChoiceQuestion';
 import { SpellingPrompt } from './SpellingPrompt';
 import { SpellingText } from './SpellingText';
-import { useIsEntering } from './useIsEntering';
 
 const MAX_RESPONSE_LENGTH = 120;
 
@@ -50,13 +50,7 @@ export function SpellingQuestion({
   }
 
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      ref={scrollViewRef}
-      onLayout={revealField}
-      contentContainerStyle={styles.content}
-    >
+    <ScreenScrollView tabIndex={0} ref={scrollViewRef} onLayout={revealField} contentContainerStyle={styles.content}>
       <SpellingPrompt word={word} />
       {answer?.response && (
         <View style={[styles.result, answer.isCorrect ? styles.correct : styles.wrong]}>
@@ -97,12 +91,12 @@ export function SpellingQuestion({
           </View>
         </>
       )}
-    </ScrollView>
+    </ScreenScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  content: { paddingBottom: spacing.xs },
   input: { fontFamily: fontFamilies.serifSemiBold, fontSize: textVariants.serifSubheading.fontSize },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   checkButton: { flexGrow: 1 },

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -45,7 +45,13 @@ export function StackHeader({ title, leadingAction = 'back', onLeadingPress, chi
         onPress={onLeadingPress ?? (() => navigation.goBack())}
       />
       {title ? (
-        <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ export function Screen({ children, hasTopInset = true }: { children: ReactNode; 
 interface ScreenScrollViewProps extends ScrollViewProps {
   /** Set where no tab bar, `ScreenFooter` or `BottomPanel` is below the content. */
   hasBottomInset?: boolean;
+  ref?: Ref<ScrollView>;
 }
 
 export function ScreenScrollView({ hasBottomInset, contentContainerStyle, ...props }: ScreenScrollViewProps) {

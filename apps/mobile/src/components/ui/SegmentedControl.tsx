@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { createStylesHook, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,7 +32,12 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="captionStrong" color={isSelected ? 'text' : 'textMuted'} isCentered>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'text' : 'textMuted'}
+                isCentered
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>

@@ -1,7 +1,16 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { createStylesHook, radii, sizes, spacing, textVariants, useActiveColorScheme, useColors } from '../../theme';
+import {
+  createStylesHook,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  textVariants,
+  useActiveColorScheme,
+  useColors,
+} from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -30,7 +39,7 @@ export function TextField({ label, icon, error, hint, trailing, style, onFocus, 
           placeholder={label}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

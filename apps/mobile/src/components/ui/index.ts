@@ -11,6 +11,7 @@ export * from './Header';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './KeepAwake';
 export * from './ListRow';
 export * from './Notice';
 export * from './ProgressBar';

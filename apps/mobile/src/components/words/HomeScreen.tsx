@@ -15,7 +15,7 @@ import { useAppSelector, useFocusedSelector } from '../../hooks/useStore';
 import { selectSelectedIndustries } from '../../stores/catalogueSelectors';
 import { selectToday } from '../../stores/deviceSlice';
 import { selectStudyEvents } from '../../stores/learnerSelectors';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { Card, EmptyState, Icon, IconButton, RetryState, Screen, Skeleton, TabHeader, Text, TextButton } from '../ui';
 import { OfflineNotice, StorageFailureNotice } from './DeviceNotices';
 import { INDUSTRY_CARD_HEIGHT, IndustryCard } from './IndustryCard';
@@ -76,7 +76,7 @@ function StreakBadge() {
   return (
     <View accessible role="img" aria-label={t('home.streakLabel', { count })} style={styles.streak}>
       <Icon icon={Flame} size={16} color="accentText" />
-      <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1.3}>
+      <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t('home.streak', { count })}
       </Text>
     </View>

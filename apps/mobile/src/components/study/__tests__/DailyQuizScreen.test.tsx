@@ -73,6 +73,13 @@ describe('the quiz', () => {
     expect(server.settings.dailyQuizLastDate).toBe('2027-01-10');
   });
 
+  test('a quiz that is skipped without an answer is not a study day', async () => {
+    const { server, advanceClock } = await renderApp({ server: createDueServer() });
+    await advanceClock(30_000);
+    await pressButton('Skip');
+    expect(server.tables.events).toEqual({});
+  });
+
   test('an unfinished quiz opens again at the next launch', async () => {
     const { relaunchApp } = await renderApp({ server: createDueServer() });
     await relaunchApp();

@@ -6,7 +6,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProgress } from '../../../domain/phases';
 import { formatTimestamp } from '../../../domain/time';
-import { ENTRY_DURATION_MS } from '../useIsEntering';
+import { ENTRY_DURATION_MS } from '../../../hooks/useIsEntering';
 
 export const { words } = hotels;
 export const STEP_2_FIELDS = { phase: 'studying', step1Streak: 3 };

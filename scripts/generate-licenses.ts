@@ -1,6 +1,6 @@
 /**
  * Writes the data of the Licences screen: the app's dependencies and theirs, apart from build tools.
- * Run it with `npx tsx scripts/generateLicenses.ts`.
+ * Run it with `npm run generate:licenses`.
  */
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
