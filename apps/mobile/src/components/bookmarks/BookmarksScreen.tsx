@@ -1,5 +1,5 @@
 import type { Bookmark } from '@genba/api-types';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -42,9 +42,6 @@ export function BookmarksScreen() {
     [bookmarks, deferredQuery, filter],
   );
   const hasBookmarks = bookmarks.length > 0;
-
-  // A modal would cover a screen that opens by itself, such as the Daily Quiz.
-  useFocusEffect(useCallback(() => () => setEditedBookmark(null), []));
 
   function showAllBookmarks(): void {
     setFilter('all');

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { MAX_BOOKMARK_TEXT_LENGTH } from '../../domain/bookmarks';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsForeground } from '../../stores/deviceSlice';
 import { updateBookmark } from '../../stores/learnerThunks';
@@ -26,6 +27,7 @@ export function NoteSheet({ bookmark, onDelete, onClose }: NoteSheetProps) {
   const dispatch = useAppDispatch();
   const isForeground = useAppSelector(selectIsForeground);
   const [note, setNote] = useState(bookmark.note ?? '');
+  useCloseOnBlur(onClose);
   // `deletedAt: null` keeps the typed text when another device deletes the bookmark meanwhile.
   const saveNote = useDebouncedCallback(
     (text: string) => dispatch(updateBookmark(bookmark.id, { note: text.trim() || null, deletedAt: null })),

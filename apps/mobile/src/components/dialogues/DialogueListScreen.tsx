@@ -11,7 +11,8 @@ import { useFocusedSelector } from '../../hooks/useStore';
 import { selectStudyEvents } from '../../stores/learnerSelectors';
 import { spacing } from '../../theme';
 import { IndustryFilter, useIndustryFilter } from '../industries/IndustryFilter';
-import { EmptyState, RetryState, Screen, ScreenScrollView, Skeleton, TabHeader } from '../ui';
+import { ListPlaceholder } from '../industries/ListPlaceholder';
+import { EmptyState, Screen, TabHeader } from '../ui';
 import { DIALOGUE_CARD_HEIGHT, DialogueCard } from './DialogueCard';
 
 const selectPractisedDialogueIds = createSelector(
@@ -32,7 +33,7 @@ export function DialogueListScreen() {
           <DialogueList key={industryId} industryId={industryId} />
         </>
       ) : (
-        <ListPlaceholder {...industriesDownload} />
+        <DialogueListPlaceholder {...industriesDownload} />
       )}
     </Screen>
   );
@@ -46,7 +47,7 @@ function DialogueList({ industryId }: { industryId: string }) {
   const listRef = useRef<FlatList<Dialogue>>(null);
   useScrollToTop(listRef);
 
-  if (!content) return <ListPlaceholder {...download} />;
+  if (!content) return <DialogueListPlaceholder {...download} />;
   return (
     <FlatList
       ref={listRef}
@@ -68,17 +69,9 @@ function DialogueList({ industryId }: { industryId: string }) {
   );
 }
 
-function ListPlaceholder({ hasFailed, retryDownload }: DownloadStatus) {
+function DialogueListPlaceholder(download: DownloadStatus) {
   const { t } = useTranslation('dialogues');
-  return (
-    <ScreenScrollView>
-      {hasFailed ? (
-        <RetryState title={t('list.loadFailed')} onRetry={retryDownload} />
-      ) : (
-        [0, 1, 2].map((index) => <Skeleton key={index} height={DIALOGUE_CARD_HEIGHT} />)
-      )}
-    </ScreenScrollView>
-  );
+  return <ListPlaceholder {...download} failureTitle={t('list.loadFailed')} itemHeight={DIALOGUE_CARD_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

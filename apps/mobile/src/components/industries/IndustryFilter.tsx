@@ -3,6 +3,7 @@ import { Fragment, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { getIndustryName, useLanguage } from '../../hooks/useLanguage';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIndustries, selectIndustryGroups, selectSelectedIndustries } from '../../stores/catalogueSelectors';
@@ -78,6 +79,7 @@ function OtherIndustriesSheet({ industryId, onChange, onClose }: IndustryFilterP
       industries: industries.filter((industry) => !selectedIndustries.includes(industry)),
     }))
     .filter(({ industries }) => industries.length > 0);
+  useCloseOnBlur(onClose);
 
   return (
     <Sheet label={t('filter.others')} onClose={onClose}>

@@ -11,12 +11,12 @@ import { ActivityIndicator } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppSelector } from '../../hooks/useStore';
+import { MANAGE_SUBSCRIPTION_URL } from '../../services/billing/storeName';
 import { selectIsPremium } from '../../stores/learnerSelectors';
 import { useColors } from '../../theme';
 import { Icon, ListCard, ListRow, SectionLabel } from '../ui';
 import { OutcomeNotice } from './OutcomeNotice';
 import { useBillingActions } from './useBillingActions';
-import { useManageSubscriptionUrl } from './useManageSubscriptionUrl';
 
 const DATE_LOCALES = { en: 'en-GB', ja: 'ja-JP' };
 
@@ -26,7 +26,6 @@ export function SubscriptionSection() {
   const colors = useColors();
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
-  const manageUrl = useManageSubscriptionUrl();
   const isPremium = useAppSelector(selectIsPremium);
   const hasSubscribed = useAppSelector((state) => state.learner.premiumUntil !== null);
   const { activeAction, outcome, restorePurchases } = useBillingActions();
@@ -53,7 +52,7 @@ export function SubscriptionSection() {
             leading={<Icon icon={CreditCard} color="brandText" />}
             title={t('section.manage')}
             trailing={<Icon icon={ExternalLink} size={18} color="textMuted" />}
-            onPress={() => openUrl(manageUrl)}
+            onPress={() => openUrl(MANAGE_SUBSCRIPTION_URL)}
           />
         )}
         <ListRow

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { MANAGE_SUBSCRIPTION_URL } from '../../services/billing/storeName';
 import { spacing } from '../../theme';
 import { Card, SectionLabel, Text, TextButton } from '../ui';
-import { useManageSubscriptionUrl } from './useManageSubscriptionUrl';
 import { useStoreTitle } from './useStoreTitle';
 
 /** What both stores' review rules and Article 12-6 of 特定商取引法 require on the last screen before payment. */
@@ -15,7 +15,6 @@ export function SubscriptionTerms() {
   const { t } = useTranslation('paywall');
   const store = useStoreTitle();
   const openUrl = useOpenUrl();
-  const manageUrl = useManageSubscriptionUrl();
   return (
     <>
       <SectionLabel>{t('terms.title')}</SectionLabel>
@@ -34,7 +33,7 @@ export function SubscriptionTerms() {
           variant="captionStrong"
           icon={ExternalLink}
           label={t('section.manage')}
-          onPress={() => openUrl(manageUrl)}
+          onPress={() => openUrl(MANAGE_SUBSCRIPTION_URL)}
         />
       </Card>
     </>

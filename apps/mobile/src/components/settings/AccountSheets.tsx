@@ -9,9 +9,9 @@ import { AccessibilityInfo } from 'react-native';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getErrorMessageKey } from '../../i18n/errorMessages';
+import { MANAGE_SUBSCRIPTION_URL } from '../../services/billing/storeName';
 import { deleteAccount, signOut } from '../../stores/accountThunks';
 import { selectQueuedChangeCount } from '../../stores/learnerSelectors';
-import { useManageSubscriptionUrl } from '../paywall/useManageSubscriptionUrl';
 import { ConfirmSheet, Notice, TextButton } from '../ui';
 
 /** On success both sheets unmount together with the signed-in screens. */
@@ -48,7 +48,6 @@ export function DeleteAccountSheet({ onCancel }: AccountSheetProps) {
   const { t } = useTranslation(['settings', 'common']);
   const dispatch = useAppDispatch();
   const openUrl = useOpenUrl();
-  const manageUrl = useManageSubscriptionUrl();
   const [isDeleting, setIsDeleting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -82,7 +81,7 @@ export function DeleteAccountSheet({ onCancel }: AccountSheetProps) {
           variant="captionStrong"
           icon={ExternalLink}
           label={t('deleteAccount.manage')}
-          onPress={() => openUrl(manageUrl)}
+          onPress={() => openUrl(MANAGE_SUBSCRIPTION_URL)}
         />
       </Notice>
     </ConfirmSheet>

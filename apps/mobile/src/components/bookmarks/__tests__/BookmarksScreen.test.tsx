@@ -2,7 +2,7 @@ import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
 import { START_TIME } from '@genba/dev/testing/storeServices';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBookmark } from '../../../domain/bookmarks';
 import { PaywallScreen } from '../../paywall/PaywallScreen';
@@ -106,6 +106,15 @@ describe('a note', () => {
     await triggerSave(app);
     await advanceTimers(0);
     expect([...app.services.storage.values.values()].join()).toContain('"note":"For the night shift"');
+  });
+
+  test('is stored and closed when a reminder opens the Daily Quiz', async () => {
+    const { server, services } = await openBookmarks();
+    await typeNote('For the night shift');
+    await act(async () => services.reminders.fireOpen());
+    await advanceTimers(0);
+    expect(screen.queryByDisplayValue('For the night shift', { includeHiddenElements: true })).toBeNull();
+    expect(server.tables.bookmarks[word.id].note).toBe('For the night shift');
   });
 
   test('is removed when its text is cleared', async () => {

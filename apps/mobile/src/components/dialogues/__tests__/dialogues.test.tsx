@@ -128,16 +128,25 @@ describe('the modes', () => {
     expect(playFile).toHaveBeenLastCalledWith(matchClip(1), 1);
   });
 
-  test('role-play prompts the chosen speaker in Japanese, then reveals and plays the line', async () => {
-    const { playFile, endClip } = await openDialogue();
+  async function reachRolePlayPrompt() {
+    const app = await openDialogue();
     await pressControl('Japanese translation', 'checkbox');
     await pressControl('Role-play', 'radio');
     await pressControl('Receptionist', 'radio');
     await pressControl('Play');
-    await endClip();
+    await app.endClip();
     await advanceTimers(LINE_GAP_MS);
+    return app;
+  }
+
+  test('role-play prompts the chosen speaker in Japanese only', async () => {
+    await reachRolePlayPrompt();
     expect(getCurrentLine().getByText(lines[1].textJa)).toBeOnTheScreen();
     expect(screen.queryByText(lines[1].textEn)).toBeNull();
+  });
+
+  test('Reveal shows and plays the prompted line', async () => {
+    const { playFile } = await reachRolePlayPrompt();
     await pressControl('Reveal');
     expect(screen.getByText(lines[1].textEn)).toBeOnTheScreen();
     expect(playFile).toHaveBeenLastCalledWith(matchClip(1), 1);

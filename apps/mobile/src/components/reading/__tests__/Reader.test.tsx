@@ -10,6 +10,8 @@ import {
 } from '@genba/dev/testing/renderReader';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { durations } from '../../../theme';
+
 const HINT = 'Tap a word to look it up';
 
 function renderBody(body) {
@@ -78,6 +80,7 @@ describe('screen reader', () => {
     await renderBody(PARAGRAPH);
     await performAction('lookUpAction');
     fireEvent.press(screen.getByRole('button', { name: 'traveled' }));
+    await advanceTimers(durations.sheet);
     await advanceTimers(10);
     expect(screen.getByText('1. 旅行する')).toBeOnTheScreen();
   });

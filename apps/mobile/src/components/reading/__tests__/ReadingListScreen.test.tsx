@@ -9,10 +9,10 @@ import {
   renderReadingList,
   SHORT_ARTICLE_TITLE,
 } from '@genba/dev/testing/renderReader';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createProgress } from '../../../domain/phases';
-import { ENTRY_DURATION_MS } from '../../study/useIsEntering';
+import { ENTRY_DURATION_MS } from '../../../hooks/useIsEntering';
 
 function getCard(title) {
   return screen.getByRole('button', { name: title });
@@ -72,4 +72,11 @@ test('an industry that fails to download can be retried', async () => {
   server.isReachable = true;
   await pressByLabel('Retry');
   expect(screen.getByText('No articles for this industry yet')).toBeOnTheScreen();
+});
+
+test('the sheet of other industries closes when a reminder opens the Daily Quiz', async () => {
+  const { services } = await renderReadingList();
+  await pressByText('Other industries');
+  await act(async () => services.reminders.fireOpen());
+  expect(screen.queryByText('Banking', { includeHiddenElements: true })).toBeNull();
 });

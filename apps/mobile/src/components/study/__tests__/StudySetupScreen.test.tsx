@@ -1,5 +1,7 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
 import { createServer } from '@genba/dev/testing/createDevice';
+import { addReceiptRoute } from '@genba/dev/testing/receiptRoute';
+import { advanceTimers } from '@genba/dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -7,6 +9,7 @@ import {
   editServerWords,
   pressButton,
   queryHeading,
+  queryHome,
   renderSetup,
   WAITING_FIELDS,
   words,
@@ -63,4 +66,26 @@ test('a locked unit opens the Paywall', async () => {
   await renderSetup(createServer());
   await pressButton(`${lockedUnit.title}, Premium`);
   expect(screen.getByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+});
+
+describe('a purchase from a locked unit', () => {
+  async function purchaseLockedUnit() {
+    await renderSetup(addReceiptRoute(createServer()));
+    await pressButton(`${lockedUnit.title}, Premium`);
+    await advanceTimers(10);
+    await pressButton('Subscribe');
+    await advanceTimers(10);
+  }
+
+  test('selects that unit', async () => {
+    await purchaseLockedUnit();
+    expect(screen.getByRole('checkbox', { name: lockedUnit.title })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: firstUnit.title })).not.toBeChecked();
+  });
+
+  test('returns to the open Study Setup, so Back leads to Home', async () => {
+    await purchaseLockedUnit();
+    await pressButton('Back');
+    expect(queryHome()).toBeOnTheScreen();
+  });
 });

@@ -1,0 +1,33 @@
+import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { advanceTimers } from '@genba/dev/testing/renderApp';
+import { renderRoute } from '@genba/dev/testing/renderRoute';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const [dialogue] = hotels.dialogues;
+const undownloadedParams = { industryId: 'undownloaded-industry', dialogueId: dialogue.id };
+const disconnectServer = (server) => (server.isReachable = false);
+
+test('it shows skeletons while the industry downloads', async () => {
+  const configureServer = (server) => (server.handlers['GET /content'] = () => new Promise(() => {}));
+  await renderRoute('Dialogue', undownloadedParams, { configureServer });
+  expect(screen.getAllByLabelText('Loading')).not.toHaveLength(0);
+});
+
+test('a failed download says so', async () => {
+  await renderRoute('Dialogue', undownloadedParams, { configureServer: disconnectServer });
+  expect(screen.getByText('Couldn’t load the dialogue')).toBeOnTheScreen();
+});
+
+test('Retry opens the dialogue once the server is reachable', async () => {
+  const { server } = await renderRoute('Dialogue', undownloadedParams, { configureServer: disconnectServer });
+  server.isReachable = true;
+  server.handlers['GET /content'] = () => server.getContent({ industryId: hotels.industryId });
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await advanceTimers(50);
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('a removed dialogue says so', async () => {
+  await renderRoute('Dialogue', { industryId: hotels.industryId, dialogueId: 'removed-dialogue' });
+  expect(screen.getByText('This dialogue is no longer available')).toBeOnTheScreen();
+});
