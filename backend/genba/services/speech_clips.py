@@ -1,8 +1,7 @@
 """Keeps each word's and dialogue line's speech clip in step with its text."""
 
 import hashlib
-from collections import defaultdict
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Collection, Iterable
 from typing import NamedTuple
 from uuid import UUID
 
@@ -11,10 +10,11 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session, selectinload
 
 from genba.integrations.speech import Voice
-from genba.models import ContentItem, Dialogue, DialogueLine, SpeechClip, Word
+from genba.models import ContentItem, Dialogue, DialogueLine, PartOfSpeech, SpeechClip, Word
 from genba.services.json_rows import build_json_rows_table, encode_json_rows
 from genba.services.media import generate_media_id
-from genba.services.speech_text import Pronunciations, to_speakable_text
+from genba.services.pronunciations import Pronunciation, Pronunciations
+from genba.services.speech_text import to_speakable_text
 
 _NEW_CLIPS = build_json_rows_table(SpeechClip.__table__.c[name] for name in ("id", "digest", "voice", "text"))
 _INSERT_CLIPS = insert(SpeechClip).from_select(_NEW_CLIPS.c.keys(), select(_NEW_CLIPS))
@@ -41,6 +41,14 @@ class _ClipSlot(NamedTuple):
 def _create_utterance(text: str, voice: Voice = Voice.PRIMARY) -> _Utterance | None:
     speakable_text = to_speakable_text(text)
     return _Utterance(voice, speakable_text) if speakable_text else None
+
+
+def _collect_pronunciations(words: Iterable[Word]) -> Pronunciations:
+    return Pronunciations(
+        Pronunciation(word.headword, word.tts_text, is_verb=word.part_of_speech is PartOfSpeech.VERB)
+        for word in sorted(words, key=lambda word: word.id)
+        if word.tts_text
+    )
 
 
 def _list_word_slots(word: Word, pronunciations: Pronunciations) -> list[_ClipSlot]:
@@ -88,11 +96,10 @@ def assign_speech_clips(
         .execution_options(populate_existing=True)
     ).all()
 
-    tts_texts: defaultdict[UUID, dict[str, str]] = defaultdict(dict)
-    for word in sorted(words, key=lambda word: word.id):
-        if word.tts_text:
-            tts_texts[word.industry_id][word.headword] = word.tts_text
-    pronunciations = {industry_id: Pronunciations(tts_texts[industry_id]) for industry_id in industry_ids}
+    pronunciations = {
+        industry_id: _collect_pronunciations(word for word in words if word.industry_id == industry_id)
+        for industry_id in industry_ids
+    }
 
     slots = [slot for word in words for slot in _list_word_slots(word, pronunciations[word.industry_id])]
     for dialogue in dialogues:
