@@ -25,6 +25,7 @@ from genba.services.catalogue_drafts import (
 )
 from genba.services.catalogue_removal import check_parents_are_live
 from genba.services.catalogue_write import CatalogueWrite, write_catalogue
+from genba.services.speech_clips import assign_speech_clips
 from genba.text.inflection import generate_forms
 from genba.text.tokenizer import count_tokens
 
@@ -82,8 +83,12 @@ def save_words(write: CatalogueWrite, drafts: Sequence[WordDraft]) -> list[Word]
         }
         for draft in drafts
     ]
-    write.stale_speech_industry_ids.update(unit.industry_id for unit in units.values())
-    return _save_rows(write, Word, rows)
+    words = _stage_rows(write, Word, rows)
+    # Assigning the clips before the flush writes each word once instead of twice.
+    with write.session.no_autoflush:
+        assign_speech_clips(write.session, {unit.industry_id for unit in units.values()}, write.touch, words)
+    _flush_items(write, Word, words)
+    return words
 
 
 def save_dialogues(write: CatalogueWrite, drafts: Sequence[DialogueDraft]) -> list[Dialogue]:
@@ -135,6 +140,13 @@ def publish_due_articles(session: Session) -> None:
 
 
 def _save_rows(write: CatalogueWrite, model: type[Item], rows: Sequence[dict[str, Any]]) -> list[Item]:
+    items = _stage_rows(write, model, rows)
+    _flush_items(write, model, items)
+    return items
+
+
+def _stage_rows(write: CatalogueWrite, model: type[Item], rows: Sequence[dict[str, Any]]) -> list[Item]:
+    """Apply `rows` to the session's objects, and return those in the order of `rows`."""
     items = load_items(write.session, model, [values["id"] for values in rows])
     moves = []
     for values in rows:
@@ -151,10 +163,13 @@ def _save_rows(write: CatalogueWrite, model: type[Item], rows: Sequence[dict[str
             write.record_change(item)
         if "industry_id" in previous_values:
             moves.append((item.id, previous_values["industry_id"], values["industry_id"]))
-    write.session.flush()
-    check_parents_are_live(write.session, model, [item for item in items.values() if item.deleted_at is None])
     _record_moves(write, model, moves)
     return [items[values["id"]] for values in rows]
+
+
+def _flush_items(write: CatalogueWrite, model: type[Item], items: Sequence[Item]) -> None:
+    write.session.flush()
+    check_parents_are_live(write.session, model, [item for item in items if item.deleted_at is None])
 
 
 def _record_moves(write: CatalogueWrite, model: type[ContentItem], moves: Sequence[tuple[UUID, UUID, UUID]]) -> None:

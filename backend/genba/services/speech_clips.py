@@ -85,10 +85,14 @@ def _get_or_create_clip_ids(session: Session, utterances: list[_Utterance]) -> d
 
 
 def assign_speech_clips(
-    session: Session, industry_ids: Collection[UUID], on_change: Callable[[ContentItem], None]
+    session: Session,
+    industry_ids: Collection[UUID],
+    on_change: Callable[[ContentItem], None],
+    unflushed_words: Iterable[Word] = (),
 ) -> None:
     """Recompute the clips of whole industries, because one word's `tts_text` applies in all their sentences."""
-    words = session.scalars(select(Word).where(Word.industry_id.in_(industry_ids), Word.deleted_at.is_(None))).all()
+    stored_words = session.scalars(select(Word).where(Word.industry_id.in_(industry_ids), Word.deleted_at.is_(None)))
+    words = [word for word in {*stored_words, *unflushed_words} if word.deleted_at is None]
     dialogues = session.scalars(
         select(Dialogue)
         .where(Dialogue.industry_id.in_(industry_ids), Dialogue.deleted_at.is_(None))

@@ -134,3 +134,8 @@ def test_a_warning_does_not_prevent_the_import(import_hotels, session_factory):
     plan = import_hotels("word,meaning\nADR,平均客室単価")
     assert (2, "tts_text", "tts_text_missing") in list_problems(list_warnings(plan))
     assert "ADR" in load_live_words(session_factory)
+
+
+def test_an_added_word_is_written_once(import_hotels, executed_statements):
+    import_hotels("word,meaning,example\nsuite,続き部屋,Book the suite.")
+    assert not [statement for statement in executed_statements if statement.startswith("UPDATE words")]
