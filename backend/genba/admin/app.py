@@ -6,7 +6,7 @@ from typing import Any
 from fastapi import Depends, FastAPI
 from fastapi.staticfiles import StaticFiles
 
-from genba.admin import access, overview, word_lists
+from genba.admin import access, overview
 from genba.admin.error_pages import register_error_pages
 from genba.admin.item_routes import create_section_router
 from genba.admin.sections.articles import ArticleSection
@@ -17,6 +17,7 @@ from genba.admin.sections.industries import IndustrySection
 from genba.admin.sections.units import UnitSection
 from genba.admin.sections.words import WordSection
 from genba.admin.security import SecurityHeadersMiddleware, SessionCookieMiddleware, get_editor, verify_csrf_token
+from genba.admin.word_lists import routes as word_list_routes
 from genba.context import AppContext
 from genba.services.editing.findings import FindingsCache
 
@@ -29,7 +30,7 @@ SECTIONS: tuple[Section[Any], ...] = (
     ArticleSection(),
     DictionarySection(),
 )
-EDITOR_ROUTERS = (overview.router, word_lists.router, *map(create_section_router, SECTIONS))
+EDITOR_ROUTERS = (overview.router, word_list_routes.router, *map(create_section_router, SECTIONS))
 
 
 def create_admin_app(context: AppContext) -> FastAPI:

@@ -12,7 +12,8 @@ from genba.admin.rendering import render_page
 from genba.routes.dependencies import Context
 from genba.services.editing import statistics
 from genba.services.editing.findings import Findings, FindingsCache
-from genba.services.editing.listing import Pagination, fetch_industries
+from genba.services.editing.listing import fetch_industries
+from genba.services.editing.pagination import paginate_rows
 
 SUMMARY_ROW_COUNT = 10
 
@@ -57,6 +58,5 @@ def _get_findings(request: Request, session: Session) -> Findings:
 
 
 def _render_report(request: Request, report: str, rows: Sequence[object], page: int, **values: Any) -> Response:
-    pagination = Pagination(len(rows), page)
-    page_rows = rows[pagination.start_index : pagination.end_index]
+    page_rows, pagination = paginate_rows(rows, page)
     return render_page(request, "overview/report.html", report=report, rows=page_rows, pagination=pagination, **values)

@@ -8,7 +8,7 @@ import typer
 from sqlalchemy.orm import Session
 
 from genba.admin.translation import Language, Translator
-from genba.admin.word_lists_messages import describe_problem, summarize_plan
+from genba.admin.word_lists.messages import describe_problem, summarize_plan
 from genba.commands.environment import exit_with_error, open_session
 from genba.errors import NotFoundError
 from genba.models import Industry

@@ -1,7 +1,7 @@
 import pytest
 
 from genba.services.catalogue_drafts import WordDraft
-from genba.services.editing.listing import PAGE_SIZE
+from genba.services.editing.pagination import PAGE_SIZE
 from tests.support.catalogue import find_item, save_drafts
 from tests.support.pages import get_item_id, list_row_ids, submit_form
 

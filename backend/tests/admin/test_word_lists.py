@@ -4,8 +4,9 @@ import pytest
 import time_machine
 
 from genba.admin.translation import Language, Translator, load_messages
-from genba.admin.word_lists_preview import PAGE_SIZE, PreviewTab
+from genba.admin.word_lists.preview import PreviewTab
 from genba.clock import get_current_time
+from genba.services.editing.pagination import PAGE_SIZE
 from genba.services.word_lists.columns import Column, recognize_columns
 from genba.services.word_lists.problems import ImportProblemCode
 from genba.services.word_lists.uploads import UPLOAD_LIFETIME

@@ -50,12 +50,6 @@ columns:
   tts_text: { ja: 読み上げテキスト, en: Spoken text }
   id: { ja: ID, en: ID }
   industry: { ja: 業界, en: Industry }
-parts_of_speech:
-  noun: { ja: 名詞, en: noun }
-  verb: { ja: 動詞, en: verb }
-  adjective: { ja: 形容詞, en: adjective }
-  adverb: { ja: 副詞, en: adverb }
-  phrase: { ja: フレーズ, en: phrase }
 preview:
   title: { ja: 取り込む内容の確認, en: Review the import }
   subtitle:
@@ -87,9 +81,6 @@ preview:
   after: { ja: 変更後, en: After }
   empty_cell: { ja: （空欄）, en: (empty) }
   new_unit: { ja: 新規・有料, en: New · paid }
-  pages: { ja: ページ, en: Pages }
-  previous: { ja: 前へ, en: Previous }
-  next: { ja: 次へ, en: Next }
 tabs:
   errors: { ja: エラー, en: Errors }
   changed: { ja: 変更, en: Changed }

@@ -86,10 +86,6 @@ input[type='file'].word-list-file {
   background: var(--success-tint);
 }
 
-.preview-pages {
-  justify-content: center;
-}
-
 .preview-confirmation {
   position: sticky;
   bottom: 0;

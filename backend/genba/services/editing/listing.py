@@ -1,9 +1,7 @@
 """Lists items a page at a time, with a query count that does not depend on the number of rows."""
 
-import math
 import unicodedata
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
@@ -12,30 +10,7 @@ from sqlalchemy.orm import Session
 
 from genba.models import ContentItem, Editor, Industry, Unit
 from genba.services.editing.item_types import INDUSTRIES, UNITS, ItemType
-
-PAGE_SIZE = 50
-
-
-@dataclass(frozen=True)
-class Pagination:
-    total_count: int
-    requested_page: int
-
-    @property
-    def page_count(self) -> int:
-        return max(1, math.ceil(self.total_count / PAGE_SIZE))
-
-    @property
-    def page(self) -> int:
-        return min(max(self.requested_page, 1), self.page_count)
-
-    @property
-    def start_index(self) -> int:
-        return (self.page - 1) * PAGE_SIZE
-
-    @property
-    def end_index(self) -> int:
-        return min(self.start_index + PAGE_SIZE, self.total_count)
+from genba.services.editing.pagination import PAGE_SIZE, Pagination
 
 
 def list_items(

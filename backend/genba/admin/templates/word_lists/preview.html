@@ -1,5 +1,6 @@
 {% extends "word_lists/page.html" %}
 {% import "macros.html" as ui with context %}
+{% import "items/macros.html" as parts with context %}
 {% import "word_lists/tables.html" as tables with context %}
 {% block title %}{{ t("word_lists.preview.title") }}{% endblock %}
 {% block subtitle %}
@@ -49,15 +50,8 @@
   {% else %}
   {{ tables.word_table(page.items, has_row_numbers=page.tab != "missing") }}
   {% endif %}
+  {% if page.pagination.page_count > 1 %}{{ parts.pager(page.pagination) }}{% endif %}
 </section>
-
-{% if page.page_count > 1 %}
-<nav class="actions preview-pages" aria-label="{{ t('word_lists.preview.pages') }}">
-  {% if page.number > 1 %}<a class="button" href="?tab={{ page.tab }}&amp;page={{ page.number - 1 }}">{{ t("word_lists.preview.previous") }}</a>{% endif %}
-  <span class="muted">{{ page.number }} / {{ page.page_count }}</span>
-  {% if page.number < page.page_count %}<a class="button" href="?tab={{ page.tab }}&amp;page={{ page.number + 1 }}">{{ t("word_lists.preview.next") }}</a>{% endif %}
-</nav>
-{% endif %}
 
 {% if not plan.errors and (plan.modified_words or plan.missing_words) %}
 <form class="card preview-confirmation" method="post">

@@ -2,7 +2,7 @@
 {% import "macros.html" as ui with context %}
 
 {% macro cell_text(column, text) -%}
-{% if column == "part_of_speech" %}{{ t("word_lists.parts_of_speech." ~ text) }}
+{% if column == "part_of_speech" %}{{ t("parts_of_speech." ~ text) }}
 {%- elif column == "meanings_ja" %}{{ text | replace("|", " | ") }}
 {%- else %}{{ text }}{% endif %}
 {%- endmacro %}

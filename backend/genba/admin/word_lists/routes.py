@@ -1,4 +1,4 @@
-"""Import and export of an industry's word list."""
+"""The routes that download, upload, preview and confirm a word list."""
 
 from functools import partial
 from typing import Annotated
@@ -9,8 +9,8 @@ from fastapi import APIRouter, Form, Query, Request, Response, UploadFile
 
 from genba.admin.rendering import get_translator, redirect_to, render_page
 from genba.admin.security import CurrentEditor
-from genba.admin.word_lists_messages import describe_cause, describe_problem, summarize_plan
-from genba.admin.word_lists_preview import PreviewTab, build_preview_page
+from genba.admin.word_lists.messages import describe_cause, describe_problem, summarize_plan
+from genba.admin.word_lists.preview import PreviewTab, build_preview_page
 from genba.models import Industry
 from genba.routes.dependencies import Context
 from genba.services.word_lists import limits, uploads

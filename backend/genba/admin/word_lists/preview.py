@@ -1,14 +1,12 @@
 """Splits an import plan into the tabs and pages of its preview."""
 
-import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 
+from genba.services.editing.pagination import Pagination, paginate_rows
 from genba.services.word_lists.plan import ImportPlan, RowStatus
 from genba.services.word_lists.validation import list_warnings
-
-PAGE_SIZE = 50
 
 
 class PreviewTab(StrEnum):
@@ -30,9 +28,8 @@ _TABS_HIDDEN_WHEN_EMPTY = frozenset({PreviewTab.ERRORS, PreviewTab.RESTORED, Pre
 class PreviewPage:
     count_by_tab: dict[PreviewTab, int]
     tab: PreviewTab
-    number: int
-    page_count: int
     items: Sequence[object]
+    pagination: Pagination
 
 
 def build_preview_page(plan: ImportPlan, tab: PreviewTab | None, page_number: int) -> PreviewPage:
@@ -47,7 +44,4 @@ def build_preview_page(plan: ImportPlan, tab: PreviewTab | None, page_number: in
     }
     if tab is None or tab not in count_by_tab:
         tab = next(key for key, count in count_by_tab.items() if count)
-    page_count = max(1, math.ceil(count_by_tab[tab] / PAGE_SIZE))
-    page_number = min(max(page_number, 1), page_count)
-    offset = (page_number - 1) * PAGE_SIZE
-    return PreviewPage(count_by_tab, tab, page_number, page_count, items_by_tab[tab][offset : offset + PAGE_SIZE])
+    return PreviewPage(count_by_tab, tab, *paginate_rows(items_by_tab[tab], page_number))
