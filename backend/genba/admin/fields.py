@@ -13,12 +13,13 @@ import wtforms
 from starlette.datastructures import FormData, UploadFile
 
 from genba.admin.rendering import JAPAN_TIME_ZONE
-from genba.services.editing.recordings import MAX_DURATION_SECONDS, InvalidRecordingError, encode_recording
+from genba.services.editing.recordings import MAXIMUM_DURATION_SECONDS, InvalidRecordingError, encode_recording
 from genba.services.media import MEDIA_ID_PATTERN, save_recording
 from genba.services.speech_text import to_speakable_text
+from genba.services.word_lists.cells import fold_typography
 from genba.text.tokenizer import count_tokens
 
-MIN_YEAR, MAX_YEAR = 2000, 2099
+MINIMUM_YEAR, MAXIMUM_YEAR = 2000, 2099
 
 # PostgreSQL rejects NUL and lone surrogates, and XLSX rejects the other control characters.
 _UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff\ufffe\uffff]")
@@ -81,6 +82,13 @@ class TextField(wtforms.StringField):
             raise create_error("too_long", count=self.max_length)
 
 
+class EnglishTermField(TextField):
+    """A term in which the full-width letters of a Japanese input method become ASCII, as in an imported file."""
+
+    def parse_text(self, text: str) -> Any:
+        return super().parse_text(fold_typography(text))
+
+
 class SentenceField(TextField):
     """One line of text in a control that wraps it."""
 
@@ -135,8 +143,8 @@ class JapanTimeField(TextField):
         return str(self.data.astimezone(JAPAN_TIME_ZONE).replace(tzinfo=None).isoformat(timespec="minutes"))
 
     def pre_validate(self, form: wtforms.Form) -> None:
-        if self.data is None or not MIN_YEAR <= self.data.year <= MAX_YEAR:
-            raise create_error("time", min_year=MIN_YEAR, max_year=MAX_YEAR)
+        if self.data is None or not MINIMUM_YEAR <= self.data.year <= MAXIMUM_YEAR:
+            raise create_error("time", min_year=MINIMUM_YEAR, max_year=MAXIMUM_YEAR)
 
 
 class ChoiceField(wtforms.SelectField):
@@ -180,7 +188,7 @@ class RecordingField(wtforms.Field):
         try:
             self.data = save_recording(media_directory, encode_recording(self.upload.file.read()))
         except InvalidRecordingError as error:
-            self.upload_error = create_error(error.code, max_seconds=MAX_DURATION_SECONDS)
+            self.upload_error = create_error(error.code, max_seconds=MAXIMUM_DURATION_SECONDS)
 
     def pre_validate(self, form: wtforms.Form) -> None:
         if self.upload_error:

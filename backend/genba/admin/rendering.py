@@ -16,7 +16,7 @@ from genba.models import Industry
 JAPAN_TIME_ZONE = ZoneInfo("Asia/Tokyo")
 LANGUAGE_COOKIE_NAME = "genba_language"
 # Keeps the session cookie below the browsers' limit of 4,096 bytes.
-MAX_FLASH_LENGTH = 300
+MAXIMUM_FLASH_LENGTH = 300
 
 
 def format_japan_time(value: datetime) -> str:
@@ -64,7 +64,7 @@ def redirect_to(
 ) -> RedirectResponse:
     """Redirect after a form submission. The next page shows `message`, which is already translated."""
     if message:
-        request.session["flash"] = {"message": message[:MAX_FLASH_LENGTH], "tone": tone}
+        request.session["flash"] = {"message": message[:MAXIMUM_FLASH_LENGTH], "tone": tone}
     return RedirectResponse(url, 303)
 
 

@@ -11,6 +11,8 @@ from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, TypeAdapter,
 
 from genba.catalogue_files.errors import CatalogueFileError, Location
 
+SLUG_PATTERN = r"^[a-z0-9]+(-[a-z0-9]+)*$"
+
 Document = TypeVar("Document")
 
 
@@ -25,7 +27,7 @@ def _split_cell(cell: str) -> list[str]:
 
 
 RequiredText = Annotated[str, Field(min_length=1)]
-Slug = Annotated[str, Field(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$")]
+Slug = Annotated[str, Field(pattern=SLUG_PATTERN)]
 ListCell = Annotated[tuple[str, ...], BeforeValidator(_split_cell)]
 RequiredListCell = Annotated[ListCell, Field(min_length=1)]
 

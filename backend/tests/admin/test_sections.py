@@ -57,6 +57,11 @@ def test_headword_is_unique_in_its_industry(create_item, learner):
     assert len(learner.get_content()["words"]) == 2
 
 
+@pytest.mark.parametrize("section", ["words", "dictionary"])
+def test_full_width_headword_becomes_ascii(create_item, section):
+    assert read_form(create_item(section, headword="ｆｒｏｎｔ　ｄｅｓｋ"))["headword"] == "front desk"
+
+
 def test_word_cannot_be_added_to_a_removed_unit(editor, create_item, catalogue):
     editor.post(f"/admin/units/{catalogue.free_unit.id}/remove")
 

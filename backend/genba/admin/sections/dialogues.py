@@ -11,8 +11,8 @@ from genba.services.catalogue_drafts import DialogueLineDraft
 from genba.services.editing.item_types import DIALOGUES
 from genba.services.editing.rules import check_speakers
 
-MIN_LINE_COUNT = 2
-MAX_LINE_COUNT = 40
+MINIMUM_LINE_COUNT = 2
+MAXIMUM_LINE_COUNT = 40
 
 _LINE_ACTION_PATTERN = re.compile(r"(up|down|remove):([0-9]{1,2})")
 
@@ -30,7 +30,7 @@ class DialogueForm(Form):
     industry_id = ChoiceField(UUID)
     scene = SentenceField(500)
     is_free = BooleanField()
-    lines = FieldList(FormField(DialogueLineForm), min_entries=MIN_LINE_COUNT, max_entries=MAX_LINE_COUNT)
+    lines = FieldList(FormField(DialogueLineForm), min_entries=MINIMUM_LINE_COUNT, max_entries=MAXIMUM_LINE_COUNT)
 
 
 class DialogueSection(Section[Dialogue]):
@@ -46,7 +46,7 @@ class DialogueSection(Section[Dialogue]):
     def apply_action(self, form: Form, action: str) -> Form:
         """Apply `add`, `up:<index>`, `down:<index>` or `remove:<index>` to the lines, without saving."""
         lines = form.lines.data
-        if action == "add" and len(lines) < MAX_LINE_COUNT:
+        if action == "add" and len(lines) < MAXIMUM_LINE_COUNT:
             # Speakers usually take turns.
             lines.append({"speaker": lines[-2]["speaker"]})
         elif (match := _LINE_ACTION_PATTERN.fullmatch(action)) and (index := int(match[2])) < len(lines):

@@ -1,6 +1,6 @@
 from typing import Any
 
-from genba.admin.fields import ChoiceField, Form, LinesField, TextField, require_token
+from genba.admin.fields import ChoiceField, EnglishTermField, Form, LinesField, require_token
 from genba.admin.sections.base import FormScope, Section
 from genba.models import DictionaryEntry
 from genba.models.dictionary import DictionarySource
@@ -9,7 +9,7 @@ from genba.text.parts_of_speech import DICTIONARY_PARTS_OF_SPEECH
 
 
 class DictionaryEntryForm(Form):
-    headword = TextField(100, validators=[require_token])
+    headword = EnglishTermField(100, validators=[require_token])
     part_of_speech = ChoiceField(is_required=False)
     definitions_ja = LinesField(10_000)
     irregular_forms = LinesField(500, is_required=False)

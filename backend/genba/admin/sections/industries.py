@@ -6,6 +6,7 @@ from genba.admin.fields import ChoiceField, Form, LinesField, TextField, create_
 from genba.admin.sections.base import FormScope, Section
 from genba.admin.translation import load_messages
 from genba.catalogue_files.identifiers import derive_industry_id
+from genba.catalogue_files.parsing import SLUG_PATTERN
 from genba.models import Industry
 from genba.services.editing.item_types import INDUSTRIES
 from genba.services.editing.rules import check_slug_is_unused
@@ -16,7 +17,7 @@ def list_icon_names() -> list[str]:
 
 
 def _require_slug(form: Form, field: TextField) -> None:
-    if field.data and not re.fullmatch(r"[a-z0-9]+(-[a-z0-9]+)*", field.data):
+    if field.data and not re.fullmatch(SLUG_PATTERN, field.data):
         raise create_error("slug")
 
 

@@ -6,11 +6,11 @@ from wtforms import FieldList
 
 from genba.admin.fields import (
     ChoiceField,
+    EnglishTermField,
     Form,
     LinesField,
     RecordingField,
     SentenceField,
-    TextField,
     require_speakable_text,
     require_token,
 )
@@ -20,22 +20,28 @@ from genba.models import PartOfSpeech, Unit, Word
 from genba.services.editing import words
 from genba.services.editing.item_types import WORDS
 from genba.services.editing.listing import fetch_live_units
+from genba.services.word_lists.columns import Column
+from genba.services.word_lists.limits import MAXIMUM_LENGTH_BY_COLUMN
 from genba.text.distractors import DISTRACTOR_COUNT
 
-MAX_HEADWORD_LENGTH = 100
+MAXIMUM_HEADWORD_LENGTH = MAXIMUM_LENGTH_BY_COLUMN[Column.HEADWORD]
 
 
 class WordForm(Form):
-    headword = TextField(MAX_HEADWORD_LENGTH, validators=[require_token])
+    headword = EnglishTermField(MAXIMUM_HEADWORD_LENGTH, validators=[require_token])
     part_of_speech = ChoiceField(PartOfSpeech, is_required=False)
-    meanings_ja = LinesField(1000)
+    meanings_ja = LinesField(MAXIMUM_LENGTH_BY_COLUMN[Column.MEANINGS_JA])
     unit_id = ChoiceField(UUID)
-    example_en = SentenceField(1000, is_required=False)
-    example_ja = SentenceField(1000, is_required=False)
+    example_en = SentenceField(MAXIMUM_LENGTH_BY_COLUMN[Column.EXAMPLE_EN], is_required=False)
+    example_ja = SentenceField(MAXIMUM_LENGTH_BY_COLUMN[Column.EXAMPLE_JA], is_required=False)
     distractors = FieldList(
-        TextField(MAX_HEADWORD_LENGTH, is_required=False), min_entries=DISTRACTOR_COUNT, max_entries=DISTRACTOR_COUNT
+        EnglishTermField(MAXIMUM_HEADWORD_LENGTH, is_required=False),
+        min_entries=DISTRACTOR_COUNT,
+        max_entries=DISTRACTOR_COUNT,
     )
-    tts_text = TextField(200, is_required=False, validators=[require_speakable_text])
+    tts_text = EnglishTermField(
+        MAXIMUM_LENGTH_BY_COLUMN[Column.TTS_TEXT], is_required=False, validators=[require_speakable_text]
+    )
     recording_id = RecordingField()
     example_recording_id = RecordingField()
 

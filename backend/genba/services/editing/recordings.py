@@ -5,8 +5,8 @@ from io import BytesIO
 
 import soundfile
 
-MAX_DURATION_SECONDS = 60
-MIN_PEAK_AMPLITUDE = 0.005
+MAXIMUM_DURATION_SECONDS = 60
+MINIMUM_PEAK_AMPLITUDE = 0.005
 ACCEPTED_FORMATS = frozenset({"MP3", "WAV", "WAVEX"})
 MP3_SAMPLE_RATES = frozenset({8000, 11025, 12000, 16000, 22050, 24000, 32000, 44100, 48000})
 
@@ -26,7 +26,7 @@ def encode_recording(data: bytes) -> bytes:
                 raise InvalidRecordingError("recording_format")
             if sample_rate not in MP3_SAMPLE_RATES:
                 raise InvalidRecordingError("recording_sample_rate")
-            max_frame_count = MAX_DURATION_SECONDS * sample_rate
+            max_frame_count = MAXIMUM_DURATION_SECONDS * sample_rate
             frames = source.read(max_frame_count + 1, dtype="float32", always_2d=True)
     except soundfile.SoundFileError as error:
         raise InvalidRecordingError("recording_format") from error
@@ -37,7 +37,7 @@ def encode_recording(data: bytes) -> bytes:
     peak_amplitude = abs(samples).max(initial=0)
     if not math.isfinite(peak_amplitude):
         raise InvalidRecordingError("recording_format")
-    if peak_amplitude < MIN_PEAK_AMPLITUDE:
+    if peak_amplitude < MINIMUM_PEAK_AMPLITUDE:
         raise InvalidRecordingError("recording_silent")
     output = BytesIO()
     soundfile.write(output, samples.clip(-1, 1), sample_rate, format="MP3")

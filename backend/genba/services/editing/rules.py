@@ -5,11 +5,10 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session, aliased
 
+from genba.catalogue_files.catalogue_rules import DIALOGUE_SPEAKER_COUNT
 from genba.models import DictionaryEntry, Industry, Unit, Word
 from genba.models.dictionary import DictionarySource
 from genba.services.catalogue_drafts import DialogueLineDraft
-
-SPEAKER_COUNT = 2
 
 
 class RuleViolationError(Exception):
@@ -30,7 +29,7 @@ def check_slug_is_unused(session: Session, slug: str) -> None:
 
 def check_speakers(lines: Sequence[DialogueLineDraft]) -> None:
     """Require as many speakers as the app has voices and role-play sides."""
-    if len({line.speaker for line in lines}) != SPEAKER_COUNT:
+    if len({line.speaker for line in lines}) != DIALOGUE_SPEAKER_COUNT:
         raise RuleViolationError("lines", "speaker_count")
 
 

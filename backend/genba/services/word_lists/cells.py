@@ -40,6 +40,11 @@ def clean_text(text: str) -> str:
     return _WHITESPACE_PATTERN.sub(" ", visible_text).strip()
 
 
+def fold_typography(text: str) -> str:
+    """Replace full-width characters, curly apostrophes and Unicode hyphens with their ASCII forms."""
+    return text.translate(_TYPOGRAPHY_TO_ASCII)
+
+
 def normalize_cell(column: Column, text: str) -> str:
     match column:
         case Column.MEANINGS_JA:
@@ -48,7 +53,7 @@ def normalize_cell(column: Column, text: str) -> str:
             name = clean_text(text)
             return _PART_OF_SPEECH_BY_NAME.get(name.translate(_FULL_WIDTH_TO_ASCII).lower().strip(".()[]【】"), name)
         case Column.HEADWORD | Column.TTS_TEXT:
-            return clean_text(text.translate(_TYPOGRAPHY_TO_ASCII))
+            return clean_text(fold_typography(text))
         case _:
             return clean_text(text)
 

@@ -17,6 +17,7 @@ from genba.services.word_lists.validation import (
     check_cell_lengths,
     check_industry_cells,
     check_required_columns,
+    check_tts_texts,
 )
 
 DEFAULT_UNIT_TITLE = "追加の単語"
@@ -34,6 +35,7 @@ def plan_import(session: Session, industry: Industry, word_list: WordList) -> Im
         *matches.problems,
         *check_industry_cells(word_list, industry),
         *check_cell_lengths(words),
+        *check_tts_texts(words),
     ]
     words = _exclude_rows_with_errors(words, errors)
 

@@ -4,21 +4,13 @@ from collections.abc import Sequence
 
 from genba.catalogue_files.word_rules import WordFields, WordProblemCode, list_blocking_problems, validate_word_list
 from genba.models import Industry
+from genba.services.speech_text import to_speakable_text
 from genba.services.word_lists.columns import Column
+from genba.services.word_lists.limits import MAXIMUM_LENGTH_BY_COLUMN
 from genba.services.word_lists.plan import ImportPlan, PlannedWord
 from genba.services.word_lists.problems import ImportProblem, ImportProblemCode
 from genba.services.word_lists.reader import WordList
 from genba.services.word_lists.stored_list import StoredWord
-
-_MAXIMUM_LENGTH_BY_COLUMN = {
-    Column.UNIT_TITLE: 100,
-    Column.HEADWORD: 100,
-    Column.PART_OF_SPEECH: 100,
-    Column.MEANINGS_JA: 1000,
-    Column.EXAMPLE_EN: 1000,
-    Column.EXAMPLE_JA: 1000,
-    Column.TTS_TEXT: 200,
-}
 
 
 def check_industry_cells(word_list: WordList, industry: Industry) -> list[ImportProblem]:
@@ -28,6 +20,24 @@ def check_industry_cells(word_list: WordList, industry: Industry) -> list[Import
         ImportProblem(ImportProblemCode.INDUSTRY_MISMATCH, row.number, Column.INDUSTRY, {"value": name})
         for row in word_list.rows
         if (name := row.cells.get(Column.INDUSTRY)) and name.casefold() not in names
+    ]
+
+
+def check_cell_lengths(words: Sequence[PlannedWord]) -> list[ImportProblem]:
+    return [
+        ImportProblem(ImportProblemCode.CELL_TOO_LONG, word.row_number, column, {"limit": str(maximum_length)})
+        for word in words
+        for column in word.changed_columns
+        if len(word.cells[column]) > (maximum_length := MAXIMUM_LENGTH_BY_COLUMN[column])
+    ]
+
+
+def check_tts_texts(words: Sequence[PlannedWord]) -> list[ImportProblem]:
+    """Report a new `tts_text` that cannot be synthesised: the word and its sentences would lose their audio."""
+    return [
+        _create_cell_problem(WordProblemCode.TTS_TEXT_NOT_ASCII, word, Column.TTS_TEXT)
+        for word in words
+        if word.tts_text and Column.TTS_TEXT in word.changed_columns and to_speakable_text(word.tts_text) is None
     ]
 
 
@@ -82,12 +92,3 @@ def list_warnings(plan: ImportPlan) -> list[ImportProblem]:
 
 def _create_cell_problem(code: WordProblemCode, word: PlannedWord, column: Column) -> ImportProblem:
     return ImportProblem(code, word.row_number, column, {"value": word.cells[column]})
-
-
-def check_cell_lengths(words: Sequence[PlannedWord]) -> list[ImportProblem]:
-    return [
-        ImportProblem(ImportProblemCode.CELL_TOO_LONG, word.row_number, column, {"limit": str(maximum_length)})
-        for word in words
-        for column in word.changed_columns
-        if len(word.cells[column]) > (maximum_length := _MAXIMUM_LENGTH_BY_COLUMN[column])
-    ]
