@@ -36,6 +36,16 @@ class ListQuery(BaseModel):
         return {key: getattr(self, key) for key in section.item_type.filter_keys if getattr(self, key)}
 
 
+class NewItemQuery(BaseModel):
+    """The initial values of a new item's form. A form ignores those that it has no field for."""
+
+    parent_id: OptionalId = None
+    industry_id: OptionalId = None
+    unit_id: OptionalId = None
+    headword: CleanText = ""
+    is_group: bool = False
+
+
 async def _read_form(request: Request) -> FormData:
     return await request.form()
 
@@ -85,8 +95,8 @@ def create_section_router(section: Section[Any]) -> APIRouter:
         return _render_list(request, context, section, query)
 
     @router.get("/new")
-    def show_new_item(request: Request, context: Context, query: Annotated[ListQuery, Query()]) -> Response:
-        return ItemFormPage(request, context, section, None).show(query.get_filters(section))
+    def show_new_item(request: Request, context: Context, query: Annotated[NewItemQuery, Query()]) -> Response:
+        return ItemFormPage(request, context, section, None).show(query.model_dump(exclude_defaults=True))
 
     @router.post("/new")
     def create_item(request: Request, context: Context, editor: CurrentEditor, form_data: PostedForm) -> Response:

@@ -19,7 +19,13 @@ def new_item_values(catalogue):
     """The form values of a valid new item, by section."""
     industry_id = catalogue.hotels.id
     return {
-        "industries": {"name_ja": "不動産", "name_en": "Real Estate", "icon_name": "house", "slug": "real-estate"},
+        "industries": {
+            "name_ja": "不動産",
+            "name_en": "Real Estate",
+            "icon_name": "house",
+            "parent_id": catalogue.services.id,
+            "slug": "real-estate",
+        },
         "units": {"title": "客室", "industry_id": industry_id},
         "words": {"headword": "lobby", "meanings_ja": "ロビー", "unit_id": catalogue.free_unit.id},
         "dialogues": {

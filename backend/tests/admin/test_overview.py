@@ -39,7 +39,7 @@ def test_missing_word_is_listed_until_it_has_an_entry(editor, create_item):
 
 
 def test_empty_catalogue_offers_a_first_industry(editor):
-    assert 'href="/admin/industries/new"' in editor.get("/admin/").text
+    assert 'class="button" href="/admin/industries"' in editor.get("/admin/").text
 
 
 def test_problem_is_listed_until_its_word_is_removed(editor, catalogue):

@@ -15,8 +15,32 @@ def test_industry_needs_a_valid_unused_slug(create_item, slug):
     assert list(list_field_errors(create_item("industries", slug=slug))) == ["slug"]
 
 
-def test_group_can_be_created(create_item, learner):
-    group_id = get_item_id(create_item("industries", parent_id=""))
+def test_industry_needs_a_group(create_item):
+    assert list(list_field_errors(create_item("industries", parent_id=""))) == ["parent_id"]
+
+
+def test_group_page_leads_to_a_new_industry_in_it(editor, catalogue):
+    url = f"/admin/industries/new?parent_id={catalogue.services.id}"
+
+    assert url in editor.get(f"/admin/industries/{catalogue.services.id}").text
+    assert read_form(editor.get(url))["parent_id"] == str(catalogue.services.id)
+
+
+def test_group_can_be_renamed(editor, catalogue):
+    page = submit_form(editor, f"/admin/industries/{catalogue.services.id}", {"name_en": "Hospitality"})
+
+    assert read_form(page.raise_for_status())["name_en"] == "Hospitality"
+
+
+def test_refused_group_form_stays_a_group_form(editor):
+    page = submit_form(editor, "/admin/industries/new?is_group=true")
+
+    assert "<h1>New group</h1>" in page.text
+    assert read_form(page)["is_group"] == "y"
+
+
+def test_group_can_be_created(editor, new_item_values, learner):
+    group_id = get_item_id(submit_form(editor, "/admin/industries/new?is_group=true", new_item_values["industries"]))
 
     assert next(row for row in learner.get_content()["industries"] if row["id"] == group_id)["parentId"] is None
 

@@ -46,6 +46,12 @@ def test_confirming_applies_the_preview_in_the_editors_name(editor, upload_file,
     assert load_live_words(session_factory)["suite"].edited_by == editor.id
 
 
+@pytest.mark.parametrize(("text", "section"), [(WORD_LIST, "units"), ("英単語,意味\nvacancy,空き部屋", "words")])
+def test_confirming_opens_the_new_units_or_else_the_words(editor, upload_file, catalogue, text, section):
+    response = confirm_preview(editor, upload_file(text))
+    assert str(response.url).endswith(f"/admin/{section}?industry_id={catalogue.hotels.id}")
+
+
 def test_missing_words_are_removed_on_request(editor, upload_file, session_factory):
     confirm_preview(editor, upload_file(WORD_LIST), remove_missing="true")
     assert load_live_words(session_factory).keys() == {"suite", "vacancy"}

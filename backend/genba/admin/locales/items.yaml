@@ -42,7 +42,7 @@ invalid:
   ja: 保存できませんでした。赤く表示された項目をご確認ください。
   en: Not saved. Check the fields marked in red.
 conflict:
-  ja: まだ保存されていません。編集中に {editor} がこの項目を変更しました（{time}）。下の違いを確認し、必要な変更を取り込んでから保存してください。
+  ja: まだ保存されていません。編集中に {editor} がこの項目を変更しました（{time}）。下の違いを確認し、必要な変更を反映してから保存してください。
   en: Not saved. {editor} changed this item at {time}, while you were editing. Compare the versions, copy what you want to keep, then save.
 unknown_editor: { ja: システム管理者, en: An administrator }
 discard: { ja: 自分の変更を破棄する, en: Discard my changes }

@@ -33,7 +33,7 @@ guide:
     meanings_ja:
       ja: 複数あるときは「|」かセル内の改行で区切ります。
       en: In Japanese. Separate several with “|” or line breaks.
-    unit_title: { ja: 新しい名前は有料ユニットとして作成されます。, en: A new title creates a paid unit. }
+    unit_title: { ja: 新しい名前はプレミアムのユニットとして作成されます。, en: A new title creates a Premium unit. }
     part_of_speech: { ja: 名詞・動詞・形容詞・副詞・フレーズ, en: 'Noun, verb, adjective, adverb or phrase.' }
     example_en: { ja: 見出し語を含む英文, en: An English sentence with the headword. }
     example_ja: { ja: 例文の日本語訳, en: The example in Japanese. }
@@ -80,7 +80,7 @@ preview:
   before: { ja: 変更前, en: Before }
   after: { ja: 変更後, en: After }
   empty_cell: { ja: （空欄）, en: (empty) }
-  new_unit: { ja: 新規・有料, en: New · paid }
+  new_unit: { ja: 新規・プレミアム, en: New · Premium }
 tabs:
   errors: { ja: エラー, en: Errors }
   changed: { ja: 変更, en: Changed }
@@ -104,13 +104,16 @@ tab_descriptions:
 row_location: { ja: '{number}行目', en: 'Row {number}' }
 ignored_columns: { ja: '次の列は取り込みません：{names}', en: 'These columns are not imported: {names}' }
 new_units:
-  ja: 新しいユニット{count}件は有料で作成されます：{titles}
-  en: '{count} new units start as paid: {titles}'
-  en_one: 'A new unit starts as paid: {titles}'
+  ja: 新しいユニット{count}件はプレミアムで作成されます：{titles}
+  en: '{count} new units start as Premium: {titles}'
+  en_one: 'A new unit starts as Premium: {titles}'
 summary:
   ja: 追加 {added:,}・変更 {changed:,}・復元 {restored:,}・削除 {removed:,}・変更なし {unchanged:,}
   en: '{added:,} added, {changed:,} changed, {restored:,} restored, {removed:,} removed, {unchanged:,} unchanged'
 imported: { ja: '取り込みました（{summary}）。', en: 'Imported: {summary}.' }
+review_units:
+  ja: 新しいユニットはプレミアムです。無料にするには、ユニットを開いてください。
+  en: New units are Premium. Open a unit to make it free.
 previewed: { ja: '確認のみで、保存していません（{summary}）。', en: 'Preview only, nothing saved: {summary}.' }
 preview_outdated:
   ja: 確認中に単語リストが更新されたため、まだ取り込んでいません。最新の内容をもう一度確認してください。

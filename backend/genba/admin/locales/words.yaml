@@ -7,8 +7,8 @@ search: { ja: 見出し語や意味で検索, en: Search headwords and meanings 
 reorder_hint:
   ja: 検索語を入れずに業界とユニットで絞り込むと、並べ替えができます。
   en: To reorder, filter by an industry and a unit without a search.
-import: { ja: インポート, en: Import }
-export: { ja: エクスポート, en: Export }
+import: { ja: 取り込む, en: Import }
+export: { ja: 書き出す, en: Export }
 distractor:
   ja: 誤答 {number}
   en: Distractor {number}

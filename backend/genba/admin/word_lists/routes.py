@@ -118,7 +118,12 @@ def confirm_import(
     except uploads.PreviewOutdatedError:
         return redirect_to(request, f"{import_url}/{upload_id}", translate("word_lists.preview_outdated"), "error")
     summary = summarize_plan(plan, translate, remove_missing=remove_missing)
-    return redirect_to(request, import_url, translate("word_lists.imported", summary=summary))
+    message = translate("word_lists.imported", summary=summary)
+    if plan.new_unit_titles:
+        return redirect_to(
+            request, f"/admin/units?industry_id={industry_id}", f"{message} {translate('word_lists.review_units')}"
+        )
+    return redirect_to(request, f"/admin/words?industry_id={industry_id}", message)
 
 
 def _get_import_url(industry_id: UUID) -> str:

@@ -1,4 +1,8 @@
 {% extends "items/list.html" %}
+{% block actions %}
+<a class="button" href="/admin/industries/new?is_group=true">{{ ui.icon("plus") }}{{ t("industries.new_group") }}</a>
+{{ super() }}
+{% endblock %}
 {% block columns %}
 <th>{{ t("fields.industry_id") }}</th>
 {% for name in ("words", "dialogues", "articles") %}<th class="numeric">{{ t("layout.sections." ~ name) }}</th>{% endfor %}

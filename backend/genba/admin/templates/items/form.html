@@ -1,4 +1,4 @@
-{#- A section's form. It fills `item_title` and `fields`, and optionally `notices`, `buttons`, `status` and `links`. -#}
+{#- A section's form. It fills `item_title` and `fields`, and optionally `new_title`, `notices`, `buttons`, `status` and `links`. -#}
 {% extends "base.html" %}
 {% import "macros.html" as ui with context %}
 {% import "items/macros.html" as parts with context %}
@@ -7,7 +7,7 @@
 {% set is_conflict = differences is defined and not is_removed %}
 
 {% block head %}<script src="/admin/static/item-form.js" type="module"></script>{% endblock %}
-{% block title %}{% if item %}{% block item_title %}{% endblock %}{% else %}{{ t(section ~ ".new") }}{% endif %}{% endblock %}
+{% block title %}{% if item %}{% block item_title %}{% endblock %}{% else %}{% block new_title %}{{ t(section ~ ".new") }}{% endblock %}{% endif %}{% endblock %}
 {% block breadcrumbs %}
 <a href="/admin/{{ section }}">{{ t("layout.sections." ~ section) }}</a>
 {% if industry %}<a href="/admin/{{ section }}?industry_id={{ industry.id }}">{{ industry_name(industry) }}</a>{% endif %}
