@@ -1,9 +1,13 @@
 """Behaviour that all six sections share."""
 
 import html
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from dev.processes import wait_until
+from genba.admin.app import SECTIONS
+from tests.support.locks import block_writes, count_blocked_connections
 from tests.support.pages import get_item_id, list_field_errors, list_row_ids, read_form, submit_form
 
 MARKUP = """"'></textarea><script>x</script>{{7*7}}"""
@@ -79,24 +83,41 @@ def test_markup_stays_text(editor, create_item, section):
         assert "<script>x" not in page.text
 
 
-def test_stale_edit_is_refused_and_shows_both_versions(editor, other_editor, item_url, name_field):
+@pytest.fixture
+def conflict_page(editor, other_editor, item_url, name_field):
     stale_page = editor.get(item_url)
     submit_form(other_editor, item_url, {name_field: "theirs"})
+    return submit_form(editor, stale_page, {name_field: "mine"})
 
-    response = submit_form(editor, stale_page, {name_field: "mine"})
 
-    assert response.status_code == 409
-    assert "other-editor@example.com changed this item" in html.unescape(response.text)
-    assert "<td>theirs</td>" in response.text
-    assert read_form(response)[name_field] == "mine"
+def test_stale_edit_is_refused(editor, conflict_page, item_url, name_field):
+    assert conflict_page.status_code == 409
     assert read_form(editor.get(item_url))[name_field] == "theirs"
 
 
-def test_saving_the_conflict_page_overwrites(editor, other_editor, item_url, name_field):
-    stale_page = editor.get(item_url)
-    submit_form(other_editor, item_url, {name_field: "theirs"})
-    conflict_page = submit_form(editor, stale_page, {name_field: "mine"})
+def test_conflict_page_shows_both_versions(conflict_page, name_field):
+    assert "other-editor@example.com changed this item" in html.unescape(conflict_page.text)
+    assert "<td>theirs</td>" in conflict_page.text
+    assert read_form(conflict_page)[name_field] == "mine"
 
+
+def test_only_the_first_of_two_simultaneous_saves_is_stored(
+    editor, other_editor, session_factory, section, item_url, name_field
+):
+    saves = [(editor, editor.get(item_url), "first"), (other_editor, other_editor.get(item_url), "second")]
+    model = next(candidate.item_type.model for candidate in SECTIONS if candidate.name == section)
+    requests = []
+
+    with ThreadPoolExecutor() as executor, block_writes(session_factory, model):
+        for author, page, name in saves:
+            requests.append(executor.submit(submit_form, author, page, {name_field: name}))
+            wait_until(lambda: count_blocked_connections(session_factory) == len(requests))
+
+    assert [request.result().status_code for request in requests] == [200, 409]
+    assert read_form(editor.get(item_url))[name_field] == "first"
+
+
+def test_saving_the_conflict_page_overwrites(editor, conflict_page, item_url, name_field):
     submit_form(editor, conflict_page)
 
     assert read_form(editor.get(item_url))[name_field] == "mine"

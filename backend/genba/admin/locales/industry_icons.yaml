@@ -1,4 +1,4 @@
-# The icons that editors can choose. The keys are the names in the app's industryIcons.ts.
+# The icons that editors can choose. The keys are the names in test-cases/industry-icons.json.
 backpack: { ja: かばん, en: Backpack }
 book-open-text: { ja: 本, en: Book }
 briefcase-business: { ja: ビジネスバッグ, en: Briefcase }
