@@ -38,8 +38,8 @@ def test_missing_word_is_listed_until_it_has_an_entry(editor, create_item):
     assert link not in editor.get("/admin/missing-words").raise_for_status().text
 
 
-def test_empty_catalogue_offers_a_first_industry(editor):
-    assert 'class="button" href="/admin/industries"' in editor.get("/admin/").text
+def test_empty_catalogue_offers_a_first_group(editor):
+    assert 'href="/admin/industries/new?is_group=true"' in editor.get("/admin/").text
 
 
 def test_problem_is_listed_until_its_word_is_removed(editor, catalogue):

@@ -120,9 +120,8 @@ def confirm_import(
     summary = summarize_plan(plan, translate, remove_missing=remove_missing)
     message = translate("word_lists.imported", summary=summary)
     if plan.new_unit_titles:
-        return redirect_to(
-            request, f"/admin/units?industry_id={industry_id}", f"{message} {translate('word_lists.review_units')}"
-        )
+        message += f" {translate('word_lists.review_units')}"
+        return redirect_to(request, f"/admin/units?industry_id={industry_id}", message)
     return redirect_to(request, f"/admin/words?industry_id={industry_id}", message)
 
 

@@ -91,6 +91,6 @@
       {% endfor %}
     </tbody>
   </table>
-  {% else %}{{ ui.empty_state("industries", t("items.empty"), t("industries.new"), "/admin/industries") }}{% endif %}
+  {% else %}{{ ui.empty_state("industries", t("items.empty"), t("industries.new_group"), "/admin/industries/new?is_group=true") }}{% endif %}
 </section>
 {% endblock %}
