@@ -1,13 +1,17 @@
 """Fixtures on a real PostgreSQL database, which the migrations build once per run."""
 
+import gc
 from uuid import uuid4
 
 import pytest
+from argon2 import PasswordHasher, profiles
 from fastapi.testclient import TestClient
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import event
+from starlette.routing import Mount
 
+from dev.app import create_dev_context
 from dev.databases import create_database_if_missing, drop_database
 from dev.settings import DevSettings
 from dev.stand_ins import FakeAppleIdentityProvider, FakeStoreClient
@@ -16,6 +20,8 @@ from genba.database import create_database_engine, create_session_factory, parse
 from genba.main import create_app
 from genba.models import Base, Store
 from genba.schema_migration import upgrade_schema
+from genba.services import passwords
+from genba.services.editing.findings import FindingsCache
 from tests.support.catalogue import create_sample_catalogue
 from tests.support.fakes import FakeSynthesizer, RecordingMailSender
 from tests.support.learners import sign_up
@@ -31,6 +37,11 @@ hypothesis_settings.register_profile(
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 hypothesis_settings.load_profile("seeded")
+
+
+def pytest_collection_finish():
+    # Every full garbage collection would otherwise traverse the imported modules again.
+    gc.freeze()
 
 
 def _generate_database_url():
@@ -106,7 +117,15 @@ def speech_synthesizer():
 
 
 @pytest.fixture
-def context(settings, session_factory, speech_synthesizer, apple_identity_provider, store_clients):
+def _use_cheapest_password_hash(monkeypatch):
+    """Keep Argon2id, without its deliberate cost. `test_passwords.py` covers the production parameters."""
+    monkeypatch.setattr(passwords, "_hasher", PasswordHasher.from_parameters(profiles.CHEAPEST))
+
+
+@pytest.fixture
+def context(
+    settings, session_factory, speech_synthesizer, apple_identity_provider, store_clients, _use_cheapest_password_hash
+):
     return AppContext(
         settings=settings,
         session_factory=session_factory,
@@ -117,9 +136,18 @@ def context(settings, session_factory, speech_synthesizer, apple_identity_provid
     )
 
 
+@pytest.fixture(scope="session")
+def app(database_url):
+    """One app for the run, because FastAPI analyses the routes of each new app for longer than most tests take."""
+    return create_app(create_dev_context(DevSettings(database_url=database_url)))
+
+
 @pytest.fixture
-def client(context):
-    with TestClient(create_app(context)) as client:
+def client(app, context):
+    [admin_app] = [route.app for route in app.routes if isinstance(route, Mount)]
+    app.state.context = admin_app.state.context = context
+    admin_app.state.findings_cache = FindingsCache()
+    with TestClient(app) as client:
         yield client
 
 
