@@ -70,6 +70,10 @@ def engine(database_url):
     engine = create_database_engine(database_url, pool_size=10)
     with engine.begin() as connection:
         upgrade_schema(connection)
+        # A commit stays atomic and visible, but does not wait for the disk.
+        connection.exec_driver_sql(f"ALTER DATABASE {engine.url.database} SET synchronous_commit = off")
+    # The setting applies to new connections.
+    engine.dispose()
     yield engine
     engine.dispose()
 

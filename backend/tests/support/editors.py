@@ -36,5 +36,7 @@ def sign_in_editor(app_client, session_factory, email="editor@example.com"):
     with session_factory.begin() as session:
         editor_id = save_editor(session, email, EDITOR_PASSWORD).id
     client = TestClient(app_client.app, cookies={"genba_language": "en"})
+    # Without the running client's event loop, each request would start its own, and new threads.
+    client.portal = app_client.portal
     assert submit_login(client, email).status_code == 303
     return SignedInEditor(editor_id, client, read_csrf_token(client.get("/admin/login")))
