@@ -24,7 +24,7 @@ export function deriveBookmarkId({
   return deriveUuid(`${sourceType}/${sourceId}/${text}`, BOOKMARK_ID_NAMESPACE);
 }
 
-function truncateText(text: string, maxLength: number): string {
+export function truncateText(text: string, maxLength: number): string {
   return [...text].slice(0, maxLength).join('');
 }
 

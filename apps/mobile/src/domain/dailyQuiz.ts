@@ -4,7 +4,7 @@ import type { ProgressByWordId } from './phases';
 import { filterRange, sortLeastRecentlyAnswered } from './studyRange';
 import { addDaysToLocalDate } from './time';
 
-export const DAILY_QUIZ_SIZE = 5;
+const DAILY_QUIZ_SIZE = 5;
 
 /** A `lastDate` of tomorrow comes from a time zone further east, so that quiz counts as today's. */
 export function isDailyQuizDue(lastDate: string | null, today: string): boolean {

@@ -22,7 +22,7 @@ const mergeFunctions: { [Name in Collection]: (stored: RowTypes[Name], incoming:
   events: mergeByUpdatedAt,
 };
 
-export function getRowId(row: LearnerRow): string {
+function getRowId(row: LearnerRow): string {
   return 'wordId' in row ? row.wordId : row.id;
 }
 

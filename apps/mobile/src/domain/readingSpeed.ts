@@ -1,8 +1,8 @@
 import type { StudyEvent } from '@genba/api-types';
 import { secondsInMinute } from 'date-fns/constants';
 
-export const MIN_COUNTED_READING_SEC = 20;
-export const MAX_COUNTED_WPM = 1500;
+const MIN_COUNTED_READING_SEC = 20;
+const MAX_COUNTED_WPM = 1500;
 
 export type UncountedReason = 'tooShort' | 'tooFast';
 

@@ -1,4 +1,4 @@
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { minutesInDay, minutesInHour, secondsInMinute } from 'date-fns/constants';
 
 export interface TimeOfDay {
   hour: number;
@@ -12,6 +12,11 @@ export function parseTimeOfDay(time: string): TimeOfDay {
 
 export function formatTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
+}
+
+/** Returns `m:ss`. */
+export function formatDuration(durationSec: number): string {
+  return `${Math.floor(durationSec / secondsInMinute)}:${formatTwoDigits(durationSec % secondsInMinute)}`;
 }
 
 /** Returns `HH:mm`. */

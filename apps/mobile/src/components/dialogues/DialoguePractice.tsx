@@ -1,11 +1,10 @@
 import type { Dialogue } from '@genba/api-types';
 import { useIsFocused } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { findLineIndex, isRunning } from '../../domain/dialoguePlayback';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useStudyEvent } from '../../hooks/useStudyEvent';
@@ -36,10 +35,7 @@ export function DialoguePractice({ dialogue, highlightText }: { dialogue: Dialog
     awaitingTap: lines[lineIndex]?.textEn,
     finished: t('finished.title'),
   };
-  const announcement = announcementsByStage[stage];
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcementsByStage[stage]);
 
   return (
     <>

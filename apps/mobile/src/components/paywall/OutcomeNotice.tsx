@@ -3,9 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { EntitlementOutcome } from '../../stores/entitlementThunks';
 import { type IconComponent, Notice } from '../ui';
@@ -26,11 +24,5 @@ const APPEARANCES: Record<EntitlementOutcome, { icon: IconComponent; isError?: b
 export function OutcomeNotice({ outcome }: { outcome: EntitlementOutcome }) {
   const { t } = useTranslation('paywall');
   const message = t(`outcomes.${outcome}`, { store: useStoreTitle() });
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
   return <Notice {...APPEARANCES[outcome]} message={message} />;
 }

@@ -3,9 +3,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findText, splitParagraphs } from '../../domain/paragraphs';
+import { findText, splitParagraphs, type TextSelection } from '../../domain/paragraphs';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { useStudyEvent } from '../../hooks/useStudyEvent';
+import { durations } from '../../theme';
 import { KeepAwake, StackHeader, useToast } from '../ui';
 import { ArticleText } from './ArticleText';
 import { DictionarySheet } from './DictionarySheet';
@@ -56,6 +57,12 @@ export function Reader({ article, highlightText, onFinish }: ReaderProps) {
     onFinish({ article, readingSec, previousAverageWpm, lookups: interaction.listLookups() });
   }
 
+  function lookUpPickedWord(selection: TextSelection): void {
+    closeSheet();
+    // iOS cannot present a modal while another is being dismissed.
+    setTimeout(() => interaction.handleGesture('press', selection), durations.sheet);
+  }
+
   // A sheet would cover the Paywall, so it closes while another screen is on top.
   const visibleSheet = isFocused ? openSheet : null;
   return (
@@ -96,9 +103,7 @@ export function Reader({ article, highlightText, onFinish }: ReaderProps) {
       {visibleSheet?.name === 'wordPicker' && (
         <WordPickerSheet
           tokens={visibleSheet.selection.tokens}
-          onPick={(index) =>
-            interaction.handleGesture('press', { ...visibleSheet.selection, firstIndex: index, lastIndex: index })
-          }
+          onPick={(index) => lookUpPickedWord({ ...visibleSheet.selection, firstIndex: index, lastIndex: index })}
           onClose={closeSheet}
         />
       )}

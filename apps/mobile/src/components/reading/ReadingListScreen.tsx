@@ -11,7 +11,8 @@ import { type DownloadStatus, useIndustriesDownload, useIndustryContent } from '
 import { useFocusedSelector } from '../../hooks/useStore';
 import { spacing } from '../../theme';
 import { IndustryFilter, useIndustryFilter } from '../industries/IndustryFilter';
-import { EmptyState, RetryState, Screen, ScreenScrollView, Skeleton, TabHeader } from '../ui';
+import { ListPlaceholder } from '../industries/ListPlaceholder';
+import { EmptyState, Screen, TabHeader } from '../ui';
 import { ARTICLE_CARD_HEIGHT, ArticleCard } from './ArticleCard';
 import { selectLastWpms } from './readingSelectors';
 
@@ -73,17 +74,9 @@ function ArticleList({ industryId }: { industryId: string }) {
   );
 }
 
-function PendingDownload({ hasFailed, retryDownload }: DownloadStatus) {
+function PendingDownload(download: DownloadStatus) {
   const { t } = useTranslation('reading');
-  return (
-    <ScreenScrollView>
-      {hasFailed ? (
-        <RetryState title={t('list.loadFailed')} onRetry={retryDownload} />
-      ) : (
-        [0, 1, 2].map((index) => <Skeleton key={index} height={ARTICLE_CARD_HEIGHT} />)
-      )}
-    </ScreenScrollView>
-  );
+  return <ListPlaceholder {...download} failureTitle={t('list.loadFailed')} itemHeight={ARTICLE_CARD_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,13 @@
 import type { Article } from '@genba/api-types';
 import { useNavigation } from '@react-navigation/native';
 import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Lookup } from '../../domain/lookups';
 import { sortArticles } from '../../domain/readingList';
 import { getUncountedReason } from '../../domain/readingSpeed';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsEntering } from '../../hooks/useIsEntering';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIndustryContent } from '../../stores/catalogueSelectors';
@@ -47,7 +47,7 @@ export function ReadingResult({ reading, onOpenArticle }: ReadingResultProps) {
   const { article, readingSec, previousAverageWpm, lookups } = reading;
   const nextArticle = useAppSelector((state) => selectNextUnreadArticle(state, article.industryId));
   const title = t(getUncountedReason(article.wordCount, readingSec) ? 'result.uncountedTitle' : 'result.title');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <>

@@ -1,4 +1,3 @@
-import { secondsInMinute } from 'date-fns/constants';
 import Equal from 'lucide-react-native/icons/equal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TimerOff from 'lucide-react-native/icons/timer-off';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { calculateWpm, getUncountedReason } from '../../domain/readingSpeed';
+import { formatDuration } from '../../domain/timeOfDay';
 import { spacing } from '../../theme';
 import { Card, CountUp, Divider, EmptyState, Icon, Text } from '../ui';
 
@@ -15,10 +15,6 @@ interface SpeedCardProps {
   wordCount: number;
   readingSec: number;
   previousAverageWpm: number | null;
-}
-
-function formatMinutesAndSeconds(totalSec: number): string {
-  return `${Math.floor(totalSec / secondsInMinute)}:${String(totalSec % secondsInMinute).padStart(2, '0')}`;
 }
 
 /** The reading's WPM, or why it has none, above its time and length. */
@@ -34,7 +30,7 @@ export function SpeedCard({ wordCount, readingSec, previousAverageWpm }: SpeedCa
       )}
       <Divider />
       <View style={styles.figures}>
-        <Figure label={t('result.time')} value={formatMinutesAndSeconds(readingSec)} />
+        <Figure label={t('result.time')} value={formatDuration(readingSec)} />
         <Figure label={t('result.words')} value={wordCount} />
         {previousAverageWpm !== null && <Figure label={t('result.average')} value={previousAverageWpm} />}
       </View>

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
 import { useEffect } from 'react';
 
-import { type BookmarkDraft, deriveBookmarkId } from '../../domain/bookmarks';
+import { type BookmarkDraft, deriveBookmarkId, MAX_BOOKMARK_TEXT_LENGTH, truncateText } from '../../domain/bookmarks';
 import { collectSenses, type Lookup, type Senses, summarizeSenses } from '../../domain/lookups';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -60,6 +60,7 @@ function useBookmarkMeaningBackfill(draft: BookmarkDraft): void {
   const bookmark = useAppSelector((state) => selectRow(state, 'bookmarks', bookmarkId));
   const missingMeaning = bookmark?.deletedAt === null && bookmark.meaning === null ? draft.meaning : null;
   useEffect(() => {
-    if (missingMeaning) dispatch(updateBookmark(bookmarkId, { meaning: missingMeaning }));
+    if (missingMeaning)
+      dispatch(updateBookmark(bookmarkId, { meaning: truncateText(missingMeaning, MAX_BOOKMARK_TEXT_LENGTH) }));
   }, [bookmarkId, dispatch, missingMeaning]);
 }

@@ -4,7 +4,6 @@ import Crown from 'lucide-react-native/icons/crown';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -57,10 +56,8 @@ export function DeleteAccountSheet({ onCancel }: AccountSheetProps) {
     try {
       await dispatch(deleteAccount());
     } catch (error) {
-      const message = t('deleteAccount.failed', { reason: t(getErrorMessageKey(error)) });
-      setErrorMessage(message);
+      setErrorMessage(t('deleteAccount.failed', { reason: t(getErrorMessageKey(error)) }));
       setIsDeleting(false);
-      AccessibilityInfo.announceForAccessibility(message);
     }
   }
 

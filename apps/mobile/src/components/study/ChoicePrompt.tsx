@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Question } from '../../domain/questions';
 import type { Answer } from '../../domain/studySession';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAudio } from '../../hooks/useAudio';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsListeningOff } from '../../stores/studySessionSelectors';
@@ -14,7 +15,6 @@ import { Card, IconButton, Text, TextButton } from '../ui';
 import { PlayButton } from '../words/PlayButton';
 import { PartOfSpeechBadge } from '../words/WordBadges';
 import { StepLabel, StepMeter } from './StepIndicators';
-import { useAnnouncement } from './useAnnouncement';
 import { useAutoplay } from './useAutoplay';
 import { useHeadwordVariant, useIsShortScreen } from './useQuestionLayout';
 import { getHeadwordClip } from './wordClips';

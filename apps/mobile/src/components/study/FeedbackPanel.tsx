@@ -8,13 +8,13 @@ import { getStep } from '../../domain/phases';
 import type { Question } from '../../domain/questions';
 import { compareSpelling } from '../../domain/spelling';
 import type { Answer } from '../../domain/studySession';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { durations, spacing } from '../../theme';
 import { BottomPanel, Button, Entrance, Icon, Text } from '../ui';
 import { WordBookmarkButton } from '../words/BookmarkButton';
 import { WordExample } from '../words/WordExample';
 import { getFeedbackTitle } from './feedbackTitle';
 import { SpellingText } from './SpellingText';
-import { useAnnouncement } from './useAnnouncement';
 import { useAutoplay } from './useAutoplay';
 import { getFeedbackClip } from './wordClips';
 

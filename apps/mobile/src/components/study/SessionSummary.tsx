@@ -1,4 +1,3 @@
-import { secondsInMinute } from 'date-fns/constants';
 import Award from 'lucide-react-native/icons/award';
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -8,6 +7,8 @@ import { View } from 'react-native';
 
 import { getNextDueTime, isDue } from '../../domain/phases';
 import type { StudySession, WordResult } from '../../domain/studySession';
+import { formatDuration } from '../../domain/timeOfDay';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatDueTime } from '../../hooks/useFormatDueTime';
 import { useIsEntering } from '../../hooks/useIsEntering';
 import { useAppSelector } from '../../hooks/useStore';
@@ -17,7 +18,6 @@ import { ReminderOffer } from '../settings/ReminderOffer';
 import { Card, CountUp, Entrance, Icon, Notice, ScreenFooter, ScreenScrollView, Text } from '../ui';
 import { OfflineNotice, StorageFailureNotice } from '../words/DeviceNotices';
 import { ResultList } from './ResultList';
-import { useAnnouncement } from './useAnnouncement';
 import { useIsShortScreen } from './useQuestionLayout';
 
 interface SessionSummaryProps {
@@ -26,10 +26,6 @@ interface SessionSummaryProps {
   getDurationSec: () => number;
   /** The buttons of the footer. */
   children: ReactNode;
-}
-
-function formatDuration(durationSec: number): string {
-  return `${Math.floor(durationSec / secondsInMinute)}:${String(durationSec % secondsInMinute).padStart(2, '0')}`;
 }
 
 export function SessionSummary({ title, session, getDurationSec, children }: SessionSummaryProps) {

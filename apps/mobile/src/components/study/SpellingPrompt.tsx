@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { buildSpellingHint } from '../../domain/spelling';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsListeningOff } from '../../stores/studySessionSelectors';
 import { spacing } from '../../theme';
@@ -11,7 +12,6 @@ import { Card, Text } from '../ui';
 import { PlayButton, useIsClipAvailable } from '../words/PlayButton';
 import { PartOfSpeechBadge } from '../words/WordBadges';
 import { StepLabel } from './StepIndicators';
-import { useAnnouncement } from './useAnnouncement';
 import { useAutoplay } from './useAutoplay';
 import { useIsShortScreen } from './useQuestionLayout';
 import { getHeadwordClip } from './wordClips';

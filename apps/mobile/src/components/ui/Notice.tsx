@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -16,6 +17,8 @@ interface NoticeProps {
 export function Notice({ icon, message, isError, children }: NoticeProps) {
   const styles = useStyles();
   const color = isError ? 'error' : 'text';
+  // iOS has no live regions.
+  useAnnouncement(Platform.OS === 'ios' ? message : undefined);
   return (
     <View role={isError ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, isError && styles.error]}>
       <View style={styles.row}>

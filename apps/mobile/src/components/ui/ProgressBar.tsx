@@ -18,6 +18,7 @@ export function ProgressBar({ fraction, label, durationMs = durations.enter }: P
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -34,11 +34,9 @@ export function Sheet({ label, onClose, children, footer }: SheetProps) {
   const dragGesture = Gesture.Pan()
     .onChange((event) => dragOffset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
-        scheduleOnRN(onClose);
-      } else {
-        dragOffset.set(withSpring(0, { dampingRatio: 1, duration: durations.sheet }));
-      }
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+      // The sheet also returns when `onClose` leaves it open.
+      dragOffset.set(withSpring(0, { dampingRatio: 1, duration: durations.sheet }));
     });
 
   return (

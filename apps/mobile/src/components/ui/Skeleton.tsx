@@ -24,6 +24,7 @@ export function Skeleton({ height, width = '100%', radius = radii.card }: Skelet
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('loading')}
       style={[

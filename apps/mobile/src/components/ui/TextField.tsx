@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   createStylesHook,
   MAX_FONT_SCALE,
@@ -30,6 +31,7 @@ export function TextField({ label, icon, error, hint, trailing, style, onFocus, 
   const colorScheme = useActiveColorScheme();
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.container}>
       <View style={[styles.field, isFocused && styles.focused, error !== undefined && styles.invalid]}>

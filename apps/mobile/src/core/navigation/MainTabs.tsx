@@ -5,7 +5,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Layers from 'lucide-react-native/icons/layers';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { BookmarksScreen } from '../../components/bookmarks/BookmarksScreen';
 import { DialogueListScreen } from '../../components/dialogues/DialogueListScreen';
@@ -17,6 +17,9 @@ import { createStylesHook, spacing } from '../../theme';
 import type { TabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+/** Below this width a fifth of the screen is too narrow for the longest Japanese label. */
+const MIN_EQUAL_TABS_WIDTH = 360;
 
 const iconsByTab: Record<keyof TabParams, IconComponent> = {
   Words: Layers,
@@ -38,12 +41,15 @@ export function MainTabs() {
   );
 }
 
-/** Tabs are equally wide, except that a long label widens its tab on a narrow screen. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_EQUAL_TABS_WIDTH;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParams;
         const isSelected = index === state.index;
@@ -59,7 +65,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
               navigation.navigate(name);
             }}
-            style={styles.tab}
+            style={[styles.tab, !isNarrow && styles.equalTab]}
           >
             <Icon icon={iconsByTab[name]} size={22} color={color} strokeWidth={isSelected ? 2.4 : 1.8} />
             <Text variant="footnoteStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
@@ -82,9 +88,10 @@ const useStyles = createStylesHook((colors) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: '18%',
+    minWidth: '16%',
     alignItems: 'center',
     gap: spacing.xs / 2,
     paddingVertical: spacing.sm,
   },
+  equalTab: { flexBasis: 0 },
 }));
