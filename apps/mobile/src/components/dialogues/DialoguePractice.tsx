@@ -1,6 +1,7 @@
 import type { Dialogue } from '@genba/api-types';
 import { useIsFocused } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findLineIndex, isRunning } from '../../domain/dialoguePlayback';
