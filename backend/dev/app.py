@@ -8,6 +8,7 @@ from dev.stand_ins import FakeAppleIdentityProvider, FakeStoreClient
 from genba.config import Settings
 from genba.context import AppContext
 from genba.database import create_database_engine, create_session_factory
+from genba.garbage_collection import tune_garbage_collector
 from genba.integrations.speech import find_speech_synthesizer
 from genba.logging_config import configure_logging
 from genba.main import create_app
@@ -35,6 +36,7 @@ def create_dev_context(settings: Settings) -> AppContext:
 
 def create_dev_app() -> FastAPI:
     configure_dev_logging()
+    tune_garbage_collector()
     app = create_app(create_dev_context(DevSettings()))
     app.include_router(mailbox.router)
     app.add_middleware(

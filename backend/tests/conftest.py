@@ -17,6 +17,7 @@ from dev.settings import DevSettings
 from dev.stand_ins import FakeAppleIdentityProvider, FakeStoreClient
 from genba.context import AppContext
 from genba.database import create_database_engine, create_session_factory, parse_database_url
+from genba.garbage_collection import tune_garbage_collector
 from genba.main import create_app
 from genba.models import Base, Store
 from genba.schema_migration import upgrade_schema
@@ -40,6 +41,7 @@ hypothesis_settings.load_profile("seeded")
 
 
 def pytest_collection_finish():
+    tune_garbage_collector()
     # Every full garbage collection would otherwise traverse the imported modules again.
     gc.freeze()
 
