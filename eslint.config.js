@@ -62,7 +62,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
-    files: ['*.js', 'dev/testing/**', ...TESTS],
+    files: ['*.js', '**/metro.config.js', 'dev/testing/**', ...TESTS],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
   // Playwright names a fixture's callback `use`.

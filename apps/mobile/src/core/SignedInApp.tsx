@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { FirstSyncScreen } from '../components/auth/FirstSyncScreen';
+import { useHasPainted } from '../hooks/useHasPainted';
 import { useAppSelector } from '../hooks/useStore';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useAudioPrefetch } from './useAudioPrefetch';
@@ -28,10 +29,11 @@ function createQueryClient(): QueryClient {
 export function SignedInApp() {
   const [queryClient] = useState(createQueryClient);
   const hasCompletedFirstPull = useAppSelector((state) => state.learner.hasCompletedFirstPull);
+  const hasPainted = useHasPainted();
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <QueryClientProvider client={queryClient}>
-      <BackgroundTasks />
+      {hasPainted && <BackgroundTasks />}
       {hasCompletedFirstPull ? <RootNavigator /> : <FirstSyncScreen />}
     </QueryClientProvider>
   );

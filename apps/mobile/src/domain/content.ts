@@ -24,9 +24,11 @@ function compareSortOrder(left: { sortOrder: number }, right: { sortOrder: numbe
 /** Puts the items in list order and drops words whose unit is absent. */
 export function sortContentItems(items: ContentItems): ContentItems {
   const units = [...items.units].sort(compareSortOrder);
+  const wordsByUnitId = new Map<string, Word[]>(units.map((unit) => [unit.id, []]));
+  for (const word of items.words) wordsByUnitId.get(word.unitId)?.push(word);
   return {
     units,
-    words: units.flatMap((unit) => items.words.filter((word) => word.unitId === unit.id).sort(compareSortOrder)),
+    words: [...wordsByUnitId.values()].flatMap((words) => words.sort(compareSortOrder)),
     dialogues: [...items.dialogues].sort(compareSortOrder),
     articles: [...items.articles].sort((left, right) => left.level - right.level),
   };

@@ -40,8 +40,15 @@ function findChoiceWords(word: Word, candidates: readonly Word[]): Word[] | null
   return null;
 }
 
+const hasDistractorsByWordByIndustry = new WeakMap<readonly Word[], Map<Word, boolean>>();
+
+/** Memoised per `industryWords` array, because every change of a range asks it for each word again. */
 export function hasEnoughDistractors(word: Word, industryWords: readonly Word[]): boolean {
-  return findChoiceWords(word, industryWords) !== null;
+  const hasDistractorsByWord = hasDistractorsByWordByIndustry.get(industryWords) ?? new Map<Word, boolean>();
+  hasDistractorsByWordByIndustry.set(industryWords, hasDistractorsByWord);
+  const hasDistractors = hasDistractorsByWord.get(word) ?? findChoiceWords(word, industryWords) !== null;
+  hasDistractorsByWord.set(word, hasDistractors);
+  return hasDistractors;
 }
 
 /** Returns four choices in random order. The result is never null if `hasEnoughDistractors` is true. */

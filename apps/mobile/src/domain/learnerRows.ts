@@ -50,5 +50,6 @@ export function mergeRows<Name extends Collection>(
     const id = getRowId(row);
     merged[id] = mergeRow(name, merged[id], row) ?? row;
   }
-  return merged;
+  // Immer does not descend into a frozen object, so the store never walks the rows.
+  return Object.freeze(merged);
 }

@@ -1,7 +1,7 @@
 import type { Word } from '@genba/api-types';
 
 import { isClauseEnd } from './clauses';
-import { joinLookupForms, type Token, type TokenRange } from './tokenizer';
+import { type Token, type TokenRange } from './tokenizer';
 
 export interface TermIndex {
   wordsByForm: ReadonlyMap<string, Word>;
@@ -32,10 +32,12 @@ export function buildTermIndex(words: readonly Word[]): TermIndex {
 function matchTermAt(tokens: readonly Token[], firstIndex: number, termIndex: TermIndex): TermMatch | null {
   const maxLength = termIndex.maxLengthsByFirstToken.get(tokens[firstIndex]?.lookupForm ?? '') ?? 1;
   let match: TermMatch | null = null;
-  for (let lastIndex = firstIndex; lastIndex < firstIndex + maxLength; lastIndex += 1) {
+  let form = '';
+  for (let lastIndex = firstIndex; lastIndex < Math.min(tokens.length, firstIndex + maxLength); lastIndex += 1) {
     if (lastIndex > firstIndex && isClauseEnd(tokens, lastIndex - 1)) break;
-    const form = joinLookupForms(tokens.slice(firstIndex, lastIndex + 1));
-    const word = termIndex.wordsByForm.get(form) ?? termIndex.wordsByForm.get(form.replace(/'s$/, ''));
+    form += (lastIndex > firstIndex ? ' ' : '') + tokens[lastIndex]?.lookupForm;
+    const word =
+      termIndex.wordsByForm.get(form) ?? (form.endsWith("'s") && termIndex.wordsByForm.get(form.slice(0, -2)));
     if (word) match = { firstIndex, lastIndex, word };
   }
   return match;

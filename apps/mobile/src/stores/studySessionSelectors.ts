@@ -57,9 +57,10 @@ export const selectStudyRange = createSelector(
     selectNow,
   ],
   (content, setup, excludedIds, progressByWordId, now): StudyRange => {
-    const industryWords = content?.words.filter((word) => !word.isLocked) ?? [];
+    const industryWords = content?.words ?? [];
     const words = filterRange(industryWords, setup, progressByWordId).filter(
-      (word) => !excludedIds.has(word.id) && canBuildQuestion(word, progressByWordId[word.id], industryWords),
+      (word) =>
+        !word.isLocked && !excludedIds.has(word.id) && canBuildQuestion(word, progressByWordId[word.id], industryWords),
     );
     const dueWords = words.filter((word) => isDue(progressByWordId[word.id], now));
     return {

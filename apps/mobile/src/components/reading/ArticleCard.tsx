@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { estimateReadingMinutes } from '../../domain/readingList';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useAppSelector, useFocusedSelector } from '../../hooks/useStore';
 import { selectIndustry } from '../../stores/catalogueSelectors';
 import { spacing } from '../../theme';
@@ -19,7 +20,8 @@ export function ArticleCard({ article, onPress }: { article: Article; onPress: (
   const industryName = useAppSelector((state) => selectIndustry(state, article.industryId)?.nameEn);
   const lastWpm = useFocusedSelector((state) => selectLastWpms(state).get(article.id));
   const minutes = useFocusedSelector((state) => estimateReadingMinutes(article.wordCount, selectAverageWpm(state)));
-  const studyingCount = useFocusedSelector((state) => selectStudyingWordCount(state, article));
+  const hasPainted = useHasPainted();
+  const studyingCount = useFocusedSelector((state) => (hasPainted ? selectStudyingWordCount(state, article) : 0));
 
   return (
     <TouchableCard onPress={onPress} style={styles.card}>

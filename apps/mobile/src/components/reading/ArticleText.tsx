@@ -1,10 +1,11 @@
 import type { Article } from '@genba/api-types';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Paragraph, TextSelection } from '../../domain/paragraphs';
 import type { TermIndex } from '../../domain/terms';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useAppSelector } from '../../hooks/useStore';
 import { spacing } from '../../theme';
 import { ArticleHeading } from './ArticleHeading';
@@ -41,7 +42,7 @@ export const ArticleText = memo(function ArticleText({
   const fontSize = useAppSelector((state) => state.preferences.readerFontSize);
   const { revealParagraph, revealLine, setIsDragging } = useArticleScroll(listRef, paragraphs, cursor);
   const [scrollTarget, setScrollTarget] = useState<TextSelection | null>(null);
-  const isInteractive = useDeferredValue(true, false);
+  const isInteractive = useHasPainted();
 
   async function revealInitialSelection(): Promise<void> {
     if (!initialSelection) return;

@@ -16,7 +16,7 @@ export const selectAverageWpm = createSelector([selectStudyEvents], getAverageWp
 /** The terms of an article's industry, then those of the learner's industries. */
 export const selectTermIndex = createSelector(
   [(state: RootState, industryId: string) => selectIndustryContent(state, industryId)?.words, selectSelectedWords],
-  (industryWords = [], selectedWords) => buildTermIndex([...industryWords, ...selectedWords]),
+  (industryWords = [], selectedWords) => buildTermIndex([...new Set([...industryWords, ...selectedWords])]),
 );
 
 const selectStudyingWordIds = createSelector(

@@ -51,9 +51,9 @@ export function MyPageScreen() {
 function MetricCharts({ history }: { history: StudyHistory }) {
   const { t } = useTranslation('stats');
   const [period, setPeriod] = useState<Period>('week');
-  // The toggle and the first chart commit at once. The remaining work renders in the background.
+  // The toggle commits at once, and the charts render in the background.
   const chartPeriod = useDeferredValue(period);
-  const mountedChartCount = useDeferredValue<number>(METRICS.length, 1);
+  const mountedChartCount = useDeferredValue<number>(METRICS.length, 0);
   const stats = useMemo(() => buildPeriodStats(history, chartPeriod), [history, chartPeriod]);
 
   return (

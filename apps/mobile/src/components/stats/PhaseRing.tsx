@@ -5,6 +5,7 @@ import { VictoryPie } from 'victory-native';
 
 import { type PhaseCounts, PHASES } from '../../domain/phases';
 import { sumPhases } from '../../domain/phaseShares';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { durations, useColors } from '../../theme';
 import { Entrance, Text } from '../ui';
 import { formatNumber } from './useMetricFormat';
@@ -21,6 +22,7 @@ const MIN_SLICE_FRACTION = 0.012;
 export function PhaseRing({ counts }: { counts: PhaseCounts }) {
   const { t } = useTranslation('stats');
   const colors = useColors();
+  const hasPainted = useHasPainted();
   const size = RING_SIZE * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_RING_SCALE);
   const phases = [...PHASES].reverse().filter((phase) => counts[phase] > 0);
   const minSliceValue = sumPhases(counts) * MIN_SLICE_FRACTION;
@@ -33,22 +35,24 @@ export function PhaseRing({ counts }: { counts: PhaseCounts }) {
       aria-label={t('ring.label', { count: memorisedCount })}
       style={[styles.ring, { width: size, height: size }]}
     >
-      <Entrance effect="pop" durationMs={durations.emphasis} style={StyleSheet.absoluteFill}>
-        <Svg aria-hidden width={size} height={size}>
-          <VictoryPie
-            standalone={false}
-            width={size}
-            height={size}
-            padding={0}
-            innerRadius={size / 2 - RING_THICKNESS}
-            padAngle={phases.length > 1 ? SLICE_GAP_DEGREES : 0}
-            data={phases.map((phase) => ({ x: phase, y: Math.max(counts[phase], minSliceValue) }))}
-            colorScale={phases.map((phase) => colors[phase])}
-            labels={() => null}
-            style={{ data: { stroke: 'none' } }}
-          />
-        </Svg>
-      </Entrance>
+      {hasPainted && (
+        <Entrance effect="pop" durationMs={durations.emphasis} style={StyleSheet.absoluteFill}>
+          <Svg aria-hidden width={size} height={size}>
+            <VictoryPie
+              standalone={false}
+              width={size}
+              height={size}
+              padding={0}
+              innerRadius={size / 2 - RING_THICKNESS}
+              padAngle={phases.length > 1 ? SLICE_GAP_DEGREES : 0}
+              data={phases.map((phase) => ({ x: phase, y: Math.max(counts[phase], minSliceValue) }))}
+              colorScale={phases.map((phase) => colors[phase])}
+              labels={() => null}
+              style={{ data: { stroke: 'none' } }}
+            />
+          </Svg>
+        </Entrance>
+      )}
       <Text variant="serifTitle">{formatNumber(memorisedCount)}</Text>
       <Text variant="footnote" color="textMuted">
         {t('ring.memorised')}

@@ -27,7 +27,8 @@ export async function readCatalogue(
   for (const { industryId, since, isPremium } of values.parseValues(keys.manifests, contentManifestSchema)) {
     const buckets = values.parseValues(`${keys.buckets}${industryId}/`, contentBucketSchema);
     if (buckets.length === BUCKET_NAMES.length) {
-      contentByIndustryId[industryId] = { ...joinBuckets(buckets), since, isPremium };
+      // Immer does not descend into a frozen object, which saves a walk over every word at launch.
+      contentByIndustryId[industryId] = Object.freeze({ ...joinBuckets(buckets), since, isPremium });
     }
   }
   const industries = values.parseValue(keys.industries, industriesSchema) ?? [];
