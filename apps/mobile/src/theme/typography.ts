@@ -9,6 +9,8 @@ export const fontFamilies = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** For a one-line label that spans the screen, which at 200% would wrap by a character or two. */
+export const MAX_CONTROL_FONT_SCALE = 1.6;
 /** For text that is already large, and for labels in a row that cannot wrap: at 200% one word would not fit. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 

@@ -9,7 +9,7 @@ import type { Question } from '../../domain/questions';
 import { compareSpelling } from '../../domain/spelling';
 import type { Answer } from '../../domain/studySession';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { durations, spacing } from '../../theme';
+import { durations, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { BottomPanel, Button, Entrance, Icon, Text } from '../ui';
 import { WordBookmarkButton } from '../words/BookmarkButton';
 import { WordExample } from '../words/WordExample';
@@ -45,7 +45,12 @@ export function FeedbackPanel({ question, answer, isLast, onNext }: FeedbackPane
             <Entrance effect="pop" durationMs={durations.emphasis}>
               <Icon icon={isMilestone ? Award : verdictIcon} size={isMilestone ? 32 : 26} color={color} />
             </Entrance>
-            <Text variant="subheading" color={color} style={styles.title}>
+            <Text
+              variant="subheading"
+              color={color}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <WordBookmarkButton word={word} />

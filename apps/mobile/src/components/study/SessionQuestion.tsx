@@ -1,10 +1,11 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isRequeuePending, type StudySession } from '../../domain/studySession';
 import { ENTRY_DURATION_MS } from '../../hooks/useIsEntering';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useAppSelector } from '../../hooks/useStore';
-import { sizes, spacing, textVariants } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing, textVariants } from '../../theme';
 import { Entrance, useBottomPadding } from '../ui';
 import { StorageFailureNotice } from '../words/DeviceNotices';
 import { ChoiceQuestion, type QuestionProps } from './ChoiceQuestion';
@@ -22,6 +23,8 @@ interface SessionQuestionProps {
 export function SessionQuestion({ session, onAnswer, onNext }: SessionQuestionProps) {
   const hasStorageFailure = useAppSelector((state) => state.device.hasStorageFailure);
   const { question, answer, questionNumber, queue } = session;
+  // The choice is marked in the first frame, and the panel slides in after it.
+  const paintedAnswer = useDeferredValue(answer);
   if (!question) return null;
   return (
     <>
@@ -39,7 +42,7 @@ export function SessionQuestion({ session, onAnswer, onNext }: SessionQuestionPr
           )}
         </Entrance>
       </View>
-      {answer ? (
+      {answer && answer === paintedAnswer ? (
         <FeedbackPanel
           question={question}
           answer={answer}
@@ -58,7 +61,10 @@ function NextButtonSpacer() {
   const { fontScale } = useWindowDimensions();
   const bottomPadding = useBottomPadding();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const buttonHeight = Math.max(sizes.control, textVariants.subheading.lineHeight * fontScale + 2 * spacing.sm);
+  const buttonHeight = Math.max(
+    sizes.control,
+    textVariants.subheading.lineHeight * Math.min(fontScale, MAX_CONTROL_FONT_SCALE) + 2 * spacing.sm,
+  );
   return isKeyboardVisible ? null : <View style={{ height: buttonHeight + sizes.buttonShadow + bottomPadding }} />;
 }
 

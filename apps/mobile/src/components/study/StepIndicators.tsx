@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getStep, getStepCorrectCount, REQUIRED_CORRECT_COUNT, type Step } from '../../domain/phases';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { Text } from '../ui';
 
 export function StepLabel({ step, instruction }: { step: Step; instruction: string }) {
   const { t } = useTranslation('study');
   const styles = useStyles();
   return (
-    <Text variant="label" color="accentText" style={styles.label}>
+    <Text variant="label" color="accentText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.label}>
       {`${t('session.step', { step })} · ${instruction}`}
     </Text>
   );

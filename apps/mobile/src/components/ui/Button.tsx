@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type ColorName, sizes, spacing, useColors } from '../../theme';
+import { type ColorName, MAX_CONTROL_FONT_SCALE, sizes, spacing, useColors } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { RaisedPressable, type RaisedTone } from './RaisedPressable';
 import { Text } from './Text';
@@ -50,7 +50,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} size={18} color={color} />}
-      <Text variant={isCompact ? 'bodyStrong' : 'subheading'} color={color} isCentered style={styles.label}>
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'subheading'}
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </RaisedPressable>

@@ -49,7 +49,7 @@ export function ConfirmSheet({
         </>
       }
     >
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {title}
       </Text>
       <Text color="textMuted">{message}</Text>

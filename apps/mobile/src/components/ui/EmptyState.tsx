@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, spacing } from '../../theme';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
     <View style={styles.container}>
       <IconTile icon={icon} />
       <View style={styles.texts}>
-        <Text variant="subheading" isCentered>
+        <Text variant="subheading" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} isCentered>
           {title}
         </Text>
         {message ? (

@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   createStylesHook,
-  MAX_FONT_SCALE,
+  MAX_CONTROL_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -41,7 +41,7 @@ export function TextField({ label, icon, error, hint, trailing, style, onFocus, 
           placeholder={label}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

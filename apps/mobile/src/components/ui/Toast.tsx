@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { createStylesHook, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { Entrance } from './Entrance';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -46,7 +46,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       {toast && (
         <Entrance key={toast.message} role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <Text variant="caption" color="onBrand" style={styles.message}>
+          <Text variant="caption" color="onBrand" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.message}>
             {toast.message}
           </Text>
           <View style={styles.actions}>
