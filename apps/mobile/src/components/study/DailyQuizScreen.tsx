@@ -6,7 +6,7 @@ import type { StackScreenProps } from '../../core/navigation/routes';
 import type { QuestionSource } from '../../domain/studySession';
 import { useAppDispatch } from '../../hooks/useStore';
 import { completeDailyQuiz } from '../../stores/studySessionThunks';
-import { radii, sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { Button, RetryState, Screen, ScreenScrollView, Skeleton, Text, TextButton } from '../ui';
 import { SessionProgress } from './SessionProgress';
 import { SessionQuestion } from './SessionQuestion';
@@ -98,7 +98,7 @@ function QuizHeader({ onSkip, children }: { onSkip: () => void; children?: React
   return (
     <View style={styles.header}>
       <View style={styles.title}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('quiz.title')}
         </Text>
         {children}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
