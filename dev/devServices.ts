@@ -38,7 +38,7 @@ export function createDevServices(settings: DevSettings) {
   const clock = new AdjustableClock(systemClock, settings.clockOffsetMs);
   clock.subscribe(() => void updateDevSettings({ clockOffsetMs: clock.offsetMs }));
   return {
-    ...(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices()),
+    ...(Platform.OS === 'web' ? createBrowserServices(settings) : createPhoneServices()),
     api,
     appleSignIn: fakeAppleSignIn,
     audioPlayer: createDeviceAudioPlayer(),

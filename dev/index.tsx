@@ -3,7 +3,6 @@ import '@expo/metro-runtime';
 import { App } from '@genba/mobile/App';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
-import { Dimensions } from 'react-native';
 
 import { createDevServices } from './devServices';
 import { readDevSettings } from './devSettings';
@@ -11,7 +10,6 @@ import { DevPanel } from './panel/DevPanel';
 
 const appPromise = readDevSettings().then((settings) => {
   const services = createDevServices(settings);
-  if (settings.fontScale) Object.assign(Dimensions.get('window'), { fontScale: settings.fontScale });
   // Browser tests and the console drive the stand-ins through this global.
   Object.assign(globalThis, { genbaDev: services });
   return <App services={services} overlay={!settings.isPanelHidden && <DevPanel services={services} />} />;

@@ -6,7 +6,9 @@ const BRAND_COLOR = '#243B6B';
 /** Android's default of 6 MB is less than all industries together. */
 const ANDROID_STORAGE_SIZE_MB = 200;
 
-const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const API_URL = process.env.API_URL;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
 
 if (!API_URL?.startsWith('https://')) {

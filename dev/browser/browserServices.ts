@@ -2,6 +2,9 @@ import type { AudioCache } from '@genba/mobile/services/audio/audioCache';
 import type { Connectivity } from '@genba/mobile/services/connectivity';
 import type { TokenStorage } from '@genba/mobile/services/tokenStorage';
 
+import type { DevSettings } from '../devSettings';
+import { emulatePhoneWindow } from './windowMetrics';
+
 const TOKEN_KEY = 'dev/sessionToken';
 
 const tokenStorage: TokenStorage = {
@@ -53,7 +56,8 @@ function ignorePlaybackRejections(): void {
 }
 
 /** Stand-ins for the native modules that a browser lacks. */
-export function createBrowserServices() {
+export function createBrowserServices(settings: DevSettings) {
+  emulatePhoneWindow(settings.fontScale);
   ignorePlaybackRejections();
   return { audioCache: createAudioCache(), connectivity, tokenStorage };
 }
