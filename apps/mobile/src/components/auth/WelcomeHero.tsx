@@ -14,7 +14,7 @@ const SAMPLE_TERMS = [
   { term: 'collateral', iconName: 'landmark' },
 ];
 
-/** On a shorter screen the sample terms would push the form out of view. */
+/** On a shorter screen, or with larger text, the sample terms would push the form out of view. */
 const MIN_HEIGHT_FOR_TERMS = 740;
 
 export function WelcomeHero({ isCompact }: { isCompact: boolean }) {
@@ -22,7 +22,8 @@ export function WelcomeHero({ isCompact }: { isCompact: boolean }) {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const hasTerms = useWindowDimensions().height >= MIN_HEIGHT_FOR_TERMS && !isCompact;
+  const { height, fontScale } = useWindowDimensions();
+  const hasTerms = height / fontScale >= MIN_HEIGHT_FOR_TERMS && !isCompact;
   return (
     <LinearGradient
       colors={[colors.brandDeep, colors.brand]}

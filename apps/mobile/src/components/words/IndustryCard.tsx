@@ -16,6 +16,7 @@ import { getIndustryIcon } from '../industries/industryIcons';
 import { Button, Card, Chip, Dot, IconTile, RetryState, Skeleton, Text, Touchable } from '../ui';
 import { CompletionActions } from './CompletionActions';
 import { PhaseBar } from './PhaseBar';
+import { useIsStacked } from './useIsStacked';
 
 /** The height at the default text size, for skeletons. */
 export const INDUSTRY_CARD_HEIGHT = 208;
@@ -45,6 +46,7 @@ function LoadedIndustryCard({
   const { t } = useTranslation(['words', 'common']);
   const language = useLanguage();
   const navigation = useNavigation();
+  const isStacked = useIsStacked();
   const progressByWordId = useFocusedSelector(selectProgressByWordId);
   const excludedIds = useFocusedSelector(selectExcludedWordIds);
   const industryId = industry.id;
@@ -62,14 +64,14 @@ function LoadedIndustryCard({
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, !isStacked && styles.inlineHeader]}>
         <Touchable
           aria-label={t('home.openWordList', { name })}
           onPress={() => navigation.navigate('WordList', { industryId })}
-          style={styles.title}
+          style={[styles.title, !isStacked && styles.fill]}
         >
           <IconTile icon={getIndustryIcon(industry.iconName)} />
-          <View style={styles.names}>
+          <View style={styles.fill}>
             <Text variant="subheading">{name}</Text>
             <Text variant="serifCaption" color="textMuted">
               {language === 'ja' ? `${industry.nameEn} · ${wordCountText}` : wordCountText}
@@ -114,10 +116,17 @@ function LoadedIndustryCard({
 
 function PhaseCountRow({ counts }: { counts: PhaseCounts }) {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   return (
     <View style={styles.counts}>
       {PHASES.map((phase) => (
-        <View key={phase} accessible role="group" aria-label={`${t(`phases.${phase}`)} ${counts[phase]}`}>
+        <View
+          key={phase}
+          accessible
+          role="group"
+          aria-label={`${t(`phases.${phase}`)} ${counts[phase]}`}
+          style={isStacked && styles.stackedCount}
+        >
           <Text variant="serifHeading">{counts[phase]}</Text>
           <View style={styles.legend}>
             <Dot color={phase} />
@@ -133,9 +142,10 @@ function PhaseCountRow({ counts }: { counts: PhaseCounts }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingBottom: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: { flex: 1 },
+  header: { gap: spacing.sm },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -143,6 +153,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     rowGap: spacing.sm,
   },
+  stackedCount: { minWidth: '48%' },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   unitScroller: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
   units: { gap: spacing.sm, paddingHorizontal: spacing.lg },

@@ -13,6 +13,7 @@ import { selectNow } from '../../stores/deviceSlice';
 import { selectProgressByWordId } from '../../stores/learnerSelectors';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { Button, Icon, Text } from '../ui';
+import { useIsStacked } from './useIsStacked';
 
 const selectAlmostMemorisedCount = createSelector(
   [selectReviewWords, selectProgressByWordId],
@@ -30,6 +31,7 @@ export function TodayCard() {
   const { t } = useTranslation('words');
   const styles = useStyles();
   const navigation = useNavigation();
+  const isStacked = useIsStacked();
   const formatDueTime = useFormatDueTime();
   const reviewCount = useFocusedSelector((state) => selectReviewWords(state).length);
   const almostMemorisedCount = useFocusedSelector(selectAlmostMemorisedCount);
@@ -44,8 +46,8 @@ export function TodayCard() {
   const message = getMessage();
   if (message === null) return null;
   return (
-    <View style={styles.card}>
-      <View style={styles.texts}>
+    <View style={[styles.card, !isStacked && styles.inlineCard]}>
+      <View style={!isStacked && styles.inlineTexts}>
         <Text variant="label" color="onBrandAccent">
           {t('today.label')}
         </Text>
@@ -64,7 +66,7 @@ export function TodayCard() {
           onPress={() => navigation.navigate('StudySession', { source: { kind: 'review' } })}
         />
       ) : (
-        <Icon icon={CircleCheck} size={spacing.xxl} color="onBrandAccent" />
+        !isStacked && <Icon icon={CircleCheck} size={spacing.xxl} color="onBrandAccent" />
       )}
     </View>
   );
@@ -72,12 +74,11 @@ export function TodayCard() {
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.brand,
   },
-  texts: { flex: 1 },
+  inlineCard: { flexDirection: 'row', alignItems: 'center' },
+  inlineTexts: { flex: 1 },
 }));

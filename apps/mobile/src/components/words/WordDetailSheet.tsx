@@ -41,17 +41,17 @@ export function WordDetailSheet({ word, onClose }: { word: Word; onClose: () => 
         />
       }
     >
-      <View style={styles.row}>
-        <View style={styles.fill}>
-          <Text variant="footnoteStrong" color="accentText">
+      <View>
+        <View style={styles.row}>
+          <Text variant="footnoteStrong" color="accentText" style={styles.fill}>
             {sourceTitle}
           </Text>
-          <Text role="heading" variant="serifTitle" accessibilityLanguage="en">
-            {word.headword}
-          </Text>
+          <PlayButton url={word.audioUrl} text={word.headword} />
+          <WordBookmarkButton word={word} />
         </View>
-        <PlayButton url={word.audioUrl} text={word.headword} />
-        <WordBookmarkButton word={word} />
+        <Text role="heading" variant="serifTitle" accessibilityLanguage="en">
+          {word.headword}
+        </Text>
       </View>
       <View style={styles.row}>
         <PartOfSpeechBadge partOfSpeech={word.partOfSpeech} />

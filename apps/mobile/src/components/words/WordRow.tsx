@@ -8,7 +8,8 @@ import { getPhase } from '../../domain/phases';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectExcludedWordIds, selectWordProgress } from '../../stores/learnerSelectors';
 import { createStylesHook, radii, spacing } from '../../theme';
-import { Badge, Checkmark, ListRow } from '../ui';
+import { Badge, Checkmark, ListRow, Touchable } from '../ui';
+import { useIsStacked } from './useIsStacked';
 import { PhaseBadge, PremiumBadge } from './WordBadges';
 
 interface WordRowProps {
@@ -24,6 +25,7 @@ interface WordRowProps {
 export const WordRow = memo(function WordRow({ word, isFirst, isLast, isSelected, onPress }: WordRowProps) {
   const { t } = useTranslation('words');
   const styles = useStyles();
+  const isStacked = useIsStacked();
   const phase = useAppSelector((state) => getPhase(selectWordProgress(state, word.id)));
   const isKnown = useAppSelector((state) => selectExcludedWordIds(state).has(word.id));
   const isSelecting = isSelected !== undefined;
@@ -35,20 +37,23 @@ export const WordRow = memo(function WordRow({ word, isFirst, isLast, isSelected
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      <View style={!isFirst && styles.divider}>
+      <Touchable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        disabled={isSelecting && word.isLocked}
+        onPress={() => onPress(word)}
+        style={!isFirst && styles.divider}
+      >
         <ListRow
-          role={isSelecting ? 'checkbox' : 'button'}
-          aria-checked={isSelected}
-          disabled={isSelecting && word.isLocked}
           title={word.headword}
           titleVariant="serifSubheading"
           titleColor={word.isLocked || isKnown ? 'textMuted' : 'text'}
           subtitle={word.meaningsJa.join('、')}
           leading={isSelecting && <Checkmark isChecked={isSelected} />}
-          trailing={renderStatus()}
-          onPress={() => onPress(word)}
+          trailing={!isStacked && renderStatus()}
         />
-      </View>
+        {isStacked && <View style={styles.stackedStatus}>{renderStatus()}</View>}
+      </Touchable>
     </View>
   );
 });
@@ -63,5 +68,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  stackedStatus: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginBottom: spacing.md },
   divider: { borderTopWidth: 1, borderColor: colors.border },
 }));
