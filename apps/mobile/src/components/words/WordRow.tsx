@@ -12,6 +12,8 @@ import { Badge, Checkmark, ListRow, Touchable } from '../ui';
 import { useIsStacked } from './useIsStacked';
 import { PhaseBadge, PremiumBadge } from './WordBadges';
 
+const CHECKMARK_COLUMN_WIDTH = 36;
+
 interface WordRowProps {
   word: Word;
   isFirst: boolean;
@@ -25,10 +27,11 @@ interface WordRowProps {
 export const WordRow = memo(function WordRow({ word, isFirst, isLast, isSelected, onPress }: WordRowProps) {
   const { t } = useTranslation('words');
   const styles = useStyles();
-  const isStacked = useIsStacked();
   const phase = useAppSelector((state) => getPhase(selectWordProgress(state, word.id)));
   const isKnown = useAppSelector((state) => selectExcludedWordIds(state).has(word.id));
   const isSelecting = isSelected !== undefined;
+  const isStacked = useIsStacked(isSelecting ? CHECKMARK_COLUMN_WIDTH : 0);
+  const checkmark = isSelecting && <Checkmark isChecked={isSelected} />;
 
   function renderStatus() {
     if (word.isLocked) return <PremiumBadge />;
@@ -49,10 +52,15 @@ export const WordRow = memo(function WordRow({ word, isFirst, isLast, isSelected
           titleVariant="serifSubheading"
           titleColor={word.isLocked || isKnown ? 'textMuted' : 'text'}
           subtitle={word.meaningsJa.join('、')}
-          leading={isSelecting && <Checkmark isChecked={isSelected} />}
+          leading={!isStacked && checkmark}
           trailing={!isStacked && renderStatus()}
         />
-        {isStacked && <View style={styles.stackedStatus}>{renderStatus()}</View>}
+        {isStacked && (
+          <View style={styles.stackedStatus}>
+            {checkmark}
+            {renderStatus()}
+          </View>
+        )}
       </Touchable>
     </View>
   );
@@ -68,6 +76,12 @@ const useStyles = createStylesHook((colors) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  stackedStatus: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginBottom: spacing.md },
+  stackedStatus: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -spacing.sm,
+    marginBottom: spacing.md,
+  },
   divider: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -24,7 +24,7 @@ async function markTwoWordsAsKnown() {
 
 test('a search matches meanings', async () => {
   await openWordList();
-  fireEvent.changeText(screen.getByLabelText('Search in English or Japanese'), '請求書');
+  fireEvent.changeText(screen.getByLabelText('Word or meaning'), '請求書');
   await advanceTimers(0);
   expect(screen.getByText('invoice')).toBeOnTheScreen();
   expect(screen.queryByText(word.headword)).toBeNull();
