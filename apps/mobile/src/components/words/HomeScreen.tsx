@@ -19,6 +19,7 @@ import { createStylesHook, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../
 import { Card, EmptyState, Icon, IconButton, RetryState, Screen, Skeleton, TabHeader, Text, TextButton } from '../ui';
 import { OfflineNotice, StorageFailureNotice } from './DeviceNotices';
 import { INDUSTRY_CARD_HEIGHT, IndustryCard } from './IndustryCard';
+import { StudyGuide } from './StudyGuide';
 import { TodayCard } from './TodayCard';
 
 const selectStreakDayCount = createSelector([selectStudyEvents, selectToday], countStreakDays);
@@ -55,12 +56,15 @@ export function HomeScreen() {
         ListEmptyComponent={<NoIndustries />}
         ListFooterComponent={
           industries.length > 0 ? (
-            <TextButton
-              icon={Plus}
-              variant="captionStrong"
-              label={t('home.addIndustry')}
-              onPress={() => navigation.navigate('IndustryPicker')}
-            />
+            <>
+              <TextButton
+                icon={Plus}
+                variant="captionStrong"
+                label={t('home.addIndustry')}
+                onPress={() => navigation.navigate('IndustryPicker')}
+              />
+              <StudyGuide />
+            </>
           ) : null
         }
       />
