@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import Eye from 'lucide-react-native/icons/eye';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -6,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { REQUIRED_CORRECT_COUNT } from '../../domain/phases';
 import { useFocusedSelector } from '../../hooks/useStore';
-import { selectStartedWords } from '../../stores/catalogueSelectors';
+import { selectProgressByWordId } from '../../stores/learnerSelectors';
 import { spacing } from '../../theme';
 import { IconTile, ListCard, ListRow, SectionLabel } from '../ui';
 
@@ -16,11 +17,16 @@ const STEPS = [
   { name: 'type', icon: Keyboard },
 ] as const;
 
+const selectHasProgress = createSelector(
+  [selectProgressByWordId],
+  (progressByWordId) => Object.keys(progressByWordId).length > 0,
+);
+
 /** Explains the three steps. Absent once a word has been started. */
 export function StudyGuide() {
   const { t } = useTranslation('words');
-  const hasStartedWords = useFocusedSelector((state) => selectStartedWords(state).length > 0);
-  if (hasStartedWords) return null;
+  const hasProgress = useFocusedSelector(selectHasProgress);
+  if (hasProgress) return null;
   return (
     <View style={styles.guide}>
       <SectionLabel>{t('guide.title')}</SectionLabel>

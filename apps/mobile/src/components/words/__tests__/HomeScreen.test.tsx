@@ -19,6 +19,16 @@ test('the review counts the started words that can be answered now', async () =>
   expect(screen.getByText('2 words to review')).toBeOnTheScreen();
 });
 
+test('Home explains the steps before the first answer', async () => {
+  await renderHome([]);
+  expect(screen.getByText('How a word sticks')).toBeOnTheScreen();
+});
+
+test('Home omits the explanation when a word has progress', async () => {
+  await renderHome([{ phase: 'spelled' }]);
+  expect(screen.queryByText('How a word sticks')).toBeNull();
+});
+
 test('with only waiting words, Home says when the next review is', async () => {
   await renderHome([waitingFields]);
   expect(screen.getByText('Next review tomorrow at 8:00')).toBeOnTheScreen();
