@@ -18,6 +18,7 @@ import { sizes, spacing } from '../../theme';
 import {
   Button,
   Chip,
+  Divider,
   RetryState,
   Screen,
   ScreenFooter,
@@ -119,6 +120,7 @@ function SetupForm({ content, navigation, route }: StudySetupScreenProps & { con
           onChange={(size) => changeSetup({ size })}
         />
       </ScreenScrollView>
+      <Divider />
       <ScreenFooter>
         <RangeStatus range={range} />
         <Button label={t('setup.start')} isDisabled={range.dueWords.length === 0} onPress={startSession} />

@@ -49,6 +49,13 @@ export function RetryState({ title, onRetry }: { title: string; onRetry: () => v
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.md },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
   texts: { gap: spacing.xs },
 });

@@ -57,5 +57,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   target: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.control - spacing.xs },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.elevation}` },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.elevation}` },
 }));

@@ -34,7 +34,14 @@ export function TextField({ label, icon, error, hint, trailing, style, onFocus, 
   useAnnouncement(error);
   return (
     <View style={styles.container}>
-      <View style={[styles.field, isFocused && styles.focused, error !== undefined && styles.invalid]}>
+      <View
+        style={[
+          styles.field,
+          Boolean(trailing) && styles.withTrailing,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
+      >
         {icon && <Icon icon={icon} color="textMuted" />}
         <TextInput
           aria-label={label}
@@ -76,12 +83,13 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.lg,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  withTrailing: { paddingRight: spacing.xs },
   focused: { borderColor: colors.brandText },
   invalid: { borderColor: colors.error },
   input: {
