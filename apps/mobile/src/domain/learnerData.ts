@@ -1,6 +1,14 @@
 import type { SyncResponse, UserSettings, UserSettingsPatch } from '@genba/api-types';
 
-import { buildTables, COLLECTIONS, mergeRows, type RowLists, type RowsById, type RowTables } from './learnerRows';
+import {
+  buildTables,
+  COLLECTIONS,
+  mergeRows,
+  mergeSentRows,
+  type RowLists,
+  type RowsById,
+  type RowTables,
+} from './learnerRows';
 
 /**
  * A learner's data in two layers. The learner sees `queued` merged over `synced`, and a local
@@ -72,7 +80,7 @@ export function applySyncResponse(data: LearnerData, batch: SyncBatch, response:
   const received: RowLists = response;
   const acknowledged: LearnerData = {
     ...data,
-    synced: buildTables((name) => mergeRows(name, mergeRows(name, data.synced[name], sent[name]), received[name])),
+    synced: buildTables((name) => mergeRows(name, mergeSentRows(name, data.synced[name], sent[name]), received[name])),
     queued: buildTables((name) => removeSentRows(data.queued[name], sent[name])),
     syncedSettings: response.settings ?? data.syncedSettings,
     queuedSettings: removeSentSettings(data.queuedSettings, batch.settings),

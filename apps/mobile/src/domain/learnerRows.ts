@@ -53,3 +53,19 @@ export function mergeRows<Name extends Collection>(
   // Immer does not descend into a frozen object, so the store never walks the rows.
   return Object.freeze(merged);
 }
+
+/**
+ * Returns `synced` with the acknowledged `sentRows` merged in. A synced row wins a tie, because the
+ * server keeps its stored row then, and does not send again a row that this device has pulled.
+ */
+export function mergeSentRows<Name extends Collection>(
+  name: Name,
+  synced: RowsById<RowTypes[Name]>,
+  sentRows: readonly RowTypes[Name][],
+): RowsById<RowTypes[Name]> {
+  return mergeRows(
+    name,
+    synced,
+    sentRows.filter((row) => mergeRow(name, row, synced[getRowId(row)]) === row),
+  );
+}

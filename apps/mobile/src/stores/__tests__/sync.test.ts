@@ -2,6 +2,7 @@ import { FixtureError, hotels } from '@genba/dev/fixtureApi/FixtureServer';
 import { createDevice, createServer } from '@genba/dev/testing/createDevice';
 import { START_TIME } from '@genba/dev/testing/storeServices';
 
+import { buildBookmark } from '../../domain/bookmarks';
 import { createProgress } from '../../domain/phases';
 import { formatTimestamp } from '../../domain/time';
 import { selectBookmarks, selectQueuedChangeCount, selectSettings, selectWordProgress } from '../learnerSelectors';
@@ -100,6 +101,19 @@ test('a stale device does not bring back a deleted bookmark', async () => {
   await first.store.dispatch(requestSync());
   await second.store.dispatch(requestSync());
   expect(selectBookmarks(second.store.getState())).toEqual([]);
+});
+
+test('a queued bookmark that ties with an already pulled row yields to it, as on the server', async () => {
+  const { server, store } = await createDevice();
+  const serverRow = { ...buildBookmark(bookmarkDraft, undefined, START_TIME), note: 'From another device' };
+  server.storeRows({ bookmarks: [serverRow] });
+  interceptNextSync(server, (response) => {
+    store.dispatch(saveBookmark(bookmarkDraft));
+    server.handlers['POST /sync'] = () => ({ ...response, bookmarks: [] });
+    return response;
+  });
+  await store.dispatch(requestSync());
+  expect(selectBookmarks(store.getState())).toEqual([serverRow]);
 });
 
 test('only the settings that changed are sent', async () => {
