@@ -21,6 +21,8 @@ import { useIsStacked } from './useIsStacked';
 /** The height at the default text size, for skeletons. */
 export const INDUSTRY_CARD_HEIGHT = 208;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const IndustryCard = memo(function IndustryCard({ industry }: { industry: Industry }) {
   const { t } = useTranslation('words');
   const name = getIndustryName(industry, useLanguage());
@@ -74,7 +76,7 @@ function LoadedIndustryCard({
           <View style={styles.fill}>
             <Text variant="subheading">{name}</Text>
             <Text variant="serifCaption" color="textMuted">
-              {language === 'ja' ? `${industry.nameEn} · ${wordCountText}` : wordCountText}
+              {language === 'ja' ? `${industry.nameEn} · ${wordCountText.replace(' ', NO_BREAK_SPACE)}` : wordCountText}
             </Text>
           </View>
         </Touchable>
