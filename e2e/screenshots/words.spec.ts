@@ -19,6 +19,14 @@ defineScreenshots('Home with history', async ({ page, context, t, captureScreen 
   await captureScreen('word-search');
 });
 
+defineScreenshots('Home on the first day', async ({ page, t, captureScreen }) => {
+  const learner = await createLearner();
+  await signIn(page, learner);
+  await page.getByRole('button', { name: learner.content.units[0].title }).waitFor();
+  await page.getByText(t('words:guide.type.message')).scrollIntoViewIfNeeded();
+  await captureScreen('home-first-day');
+});
+
 defineScreenshots('Word list', async ({ page, t, captureScreen }) => {
   const learner = await createLearner();
   const { words, units } = learner.content;
