@@ -1,24 +1,8 @@
 import { openTab, pressButton, signIn } from '../support/devices';
 import { buildProgress, createLearner } from '../support/learners';
+import { getToken, openArticle } from '../support/reader';
+import { CONTENT_URL_PATTERN, overrideContent, suspendRequests } from '../support/requests';
 import { defineScreenshots } from '../support/screenshots';
-
-const CONTENT_URL_PATTERN = '**/content?*';
-
-/** Leaves the requests that match `urlPattern` unanswered until the returned function aborts them. */
-async function suspendRequests(page, urlPattern) {
-  let abortRequests;
-  const abortSignal = new Promise((resolve) => (abortRequests = resolve));
-  await page.route(urlPattern, (route) => abortSignal.then(() => route.abort()));
-  return abortRequests;
-}
-
-/** Answers content downloads with `fields` in place of the server's. */
-function overrideContent(page, fields) {
-  return page.route(CONTENT_URL_PATTERN, async (route) => {
-    const response = await route.fetch({ headers: { authorization: route.request().headers().authorization } });
-    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
-  });
-}
 
 defineScreenshots('First sync', async ({ page, t, captureScreen }) => {
   const abortRequests = await suspendRequests(page, '**/sync');
@@ -73,4 +57,48 @@ defineScreenshots('Removed dialogue', async ({ page, context, t, captureScreen }
 
   await page.getByText(t('actions.back'), { exact: true }).click();
   await captureScreen('dialogue-list-empty');
+});
+
+defineScreenshots('Tabs without content', async ({ page, t, captureScreen }) => {
+  const abortRequests = await suspendRequests(page, CONTENT_URL_PATTERN);
+  await signIn(page, await createLearner());
+  for (const [tab, name] of Object.entries({
+    Conversation: 'dialogue-list',
+    Reading: 'reading-list',
+    MyPage: 'my-page',
+  })) {
+    await openTab(page, t(`tabs.${tab}`));
+    await captureScreen(`${name}-loading`);
+  }
+
+  abortRequests();
+  await page.getByRole('button', { name: t('actions.retry') }).waitFor();
+  await captureScreen('my-page-retry');
+});
+
+defineScreenshots('Industry Picker without industries', async ({ page, t, captureScreen }) => {
+  const abortRequests = await suspendRequests(page, '**/industries');
+  await signIn(page, await createLearner({ settings: { selectedIndustryIds: [] } }));
+  await page.getByText(t('industries:firstTitle')).waitFor();
+  await captureScreen('industry-picker-loading');
+
+  abortRequests();
+  await page.getByText(t('industries:loadFailed')).waitFor();
+  await captureScreen('industry-picker-retry');
+});
+
+defineScreenshots('Industry without articles', async ({ page, t, captureScreen }) => {
+  await overrideContent(page, { articles: [] });
+  await signIn(page, await createLearner());
+  await openTab(page, t('tabs.Reading'));
+  await page.getByText(t('reading:list.emptyTitle')).waitFor();
+  await captureScreen('reading-list-empty');
+});
+
+defineScreenshots('Slow dictionary', async ({ page, captureScreen }) => {
+  await suspendRequests(page, '**/dictionary/*');
+  await signIn(page, await createLearner());
+  await openArticle(page);
+  await getToken(page, 'business').click();
+  await captureScreen('dictionary-loading');
 });
