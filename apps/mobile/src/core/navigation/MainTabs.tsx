@@ -18,8 +18,8 @@ import type { TabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-/** Below this width a fifth of the screen is too narrow for the longest Japanese label. */
-const MIN_EQUAL_TABS_WIDTH = 360;
+/** Below this width a fifth of the screen is too narrow for the longest label. */
+const MIN_EQUAL_TABS_WIDTH = 380;
 
 const iconsByTab: Record<keyof TabParams, IconComponent> = {
   Words: Layers,
