@@ -68,7 +68,11 @@ export function IndustryPicker({
         )}
         <SearchField label={t('search')} value={query} onChangeText={setQuery} />
       </View>
-      <ScreenScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
+      <ScreenScrollView
+        scrollEnabled={groups.length > 0 || hasFailed}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      >
         {groups.length === 0 &&
           !hasFailed &&
           [208, 208, 70].map((height, index) => <Skeleton key={index} height={height} />)}

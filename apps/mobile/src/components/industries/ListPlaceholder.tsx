@@ -9,7 +9,7 @@ interface ListPlaceholderProps extends DownloadStatus {
 /** The loading and retry states of a list whose industry is not on the device. */
 export function ListPlaceholder({ hasFailed, retryDownload, failureTitle, itemHeight }: ListPlaceholderProps) {
   return (
-    <ScreenScrollView>
+    <ScreenScrollView scrollEnabled={hasFailed}>
       {hasFailed ? (
         <RetryState title={failureTitle} onRetry={retryDownload} />
       ) : (
