@@ -65,6 +65,10 @@ export async function renderApp({
       await act(async () => appStateListeners.forEach((listener) => listener(appState)));
       await advanceTimers(0);
     },
+    async tapReminder() {
+      await act(async () => services.reminders.fireOpen());
+      await advanceTimers(0);
+    },
     /** Moves the injected clock, without running timers. */
     advanceClock: (durationMs) => act(async () => services.clock.advanceTime(durationMs)),
     /** Starts the app again on the same storage. */

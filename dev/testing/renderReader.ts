@@ -1,26 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import dictionaryFixture from '../fixtureApi/fixtures/dictionary.json';
+import { pressByText } from './controls';
 import { createServer } from './createDevice';
-import { advanceTimers, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 /** The fixture articles, of 207 and 600 words. */
 export const SHORT_ARTICLE_TITLE = 'The First Five Minutes';
 export const LONG_ARTICLE_TITLE = 'The Night the Hotel Was One Room Short';
-
-/** Long enough for a list to mount its items. */
-const SETTLE_DURATION_MS = 50;
-
-export async function pressByLabel(name) {
-  fireEvent.press(screen.getByLabelText(name));
-  await advanceTimers(SETTLE_DURATION_MS);
-}
-
-/** Presses the first element with this text, such as a token with its punctuation. */
-export async function pressByText(text) {
-  fireEvent.press(screen.getAllByText(text)[0]);
-  await advanceTimers(SETTLE_DURATION_MS);
-}
 
 /** Launches the app on the Reading tab, with a server that answers the fixture dictionary's queries. */
 export async function renderReadingList({ server = createServer(), ...options } = {}) {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { SETTLE_DURATION_MS } from './controls';
 import { advanceTimers, renderApp } from './renderApp';
 
 /** Launches the app and pushes a screen, also with `params` that no control on Home would give it. */
@@ -8,6 +9,6 @@ export async function renderRoute(name, params, { configureServer = (_server) =>
   configureServer(app.server);
   const { navigation } = screen.UNSAFE_root.find(({ props }) => props.route?.name === 'Main' && props.navigation).props;
   await act(async () => navigation.navigate(name, params));
-  await advanceTimers(50);
+  await advanceTimers(SETTLE_DURATION_MS);
   return app;
 }

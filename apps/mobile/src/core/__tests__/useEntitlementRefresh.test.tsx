@@ -1,7 +1,7 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
 import { createServer } from '@genba/dev/testing/createDevice';
-import { addReceiptRoute } from '@genba/dev/testing/receiptRoute';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
+import { addReceiptRoute } from '@genba/dev/testing/serverRoutes';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const PREMIUM_UNTIL = '2028-01-10T03:00:00.000Z';

@@ -1,8 +1,8 @@
 import industriesFixture from '@genba/dev/fixtureApi/fixtures/industries.json';
 import { FixtureError, hotels } from '@genba/dev/fixtureApi/FixtureServer';
 import { createServer } from '@genba/dev/testing/createDevice';
-import { addReceiptRoute } from '@genba/dev/testing/receiptRoute';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
+import { addReceiptRoute } from '@genba/dev/testing/serverRoutes';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 

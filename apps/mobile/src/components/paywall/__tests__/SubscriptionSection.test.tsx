@@ -1,6 +1,6 @@
 import { createServer } from '@genba/dev/testing/createDevice';
-import { addReceiptRoute } from '@genba/dev/testing/receiptRoute';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
+import { addReceiptRoute } from '@genba/dev/testing/serverRoutes';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';

@@ -1,7 +1,9 @@
-import { FixtureError, hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressByLabel, pressByText } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers } from '@genba/dev/testing/renderApp';
-import { editShortArticle, pressByLabel, pressByText, renderReader } from '@genba/dev/testing/renderReader';
+import { editShortArticle, renderReader } from '@genba/dev/testing/renderReader';
+import { failRoute, stallRoute } from '@genba/dev/testing/serverRoutes';
 import { screen } from '@testing-library/react-native';
 
 const BODY = 'Mori traveled with a deposit to the bell desks.';
@@ -38,7 +40,7 @@ test("a word of a multi-word term looks up the term's headword for this article"
 
 test('it shows a skeleton until the dictionary answers', async () => {
   const { server } = await renderArticle();
-  server.handlers['GET /dictionary/traveled'] = () => new Promise(() => {});
+  stallRoute(server, 'GET /dictionary/traveled');
   await pressByText('traveled');
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
@@ -51,10 +53,9 @@ test('it says when a word has no entry', async () => {
 
 test('a failed look-up can be retried', async () => {
   const { server } = await renderArticle();
-  const answerQuery = server.handlers['GET /dictionary/traveled'];
-  server.handlers['GET /dictionary/traveled'] = () => Promise.reject(new FixtureError(500, 'internal_error'));
+  const restoreRoute = failRoute(server, 'GET /dictionary/traveled', 500, 'internal_error');
   await pressByText('traveled');
-  server.handlers['GET /dictionary/traveled'] = answerQuery;
+  restoreRoute();
   await pressByText('Retry');
   expect(screen.getByText('1. 旅行する')).toBeOnTheScreen();
 });
@@ -85,7 +86,7 @@ test('a word bookmarked offline gets its meaning when the dictionary answers', a
   expect(listBookmarks(app.server)).toMatchObject([{ text: 'traveled', meaning: '旅行する、移動する' }]);
 });
 
-test('"Add to my words" starts the word and then shows its phase', async () => {
+test('"Add to my words" moves the word to studying', async () => {
   const { server } = await renderArticle();
   await pressByText('deposit');
   await pressByLabel('Add to my words');

@@ -1,10 +1,9 @@
+import { pressByLabel, pressByText } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers } from '@genba/dev/testing/renderApp';
 import {
   editShortArticle,
   LONG_ARTICLE_TITLE,
-  pressByLabel,
-  pressByText,
   renderReader,
   SHORT_ARTICLE_TITLE,
 } from '@genba/dev/testing/renderReader';
@@ -121,15 +120,21 @@ describe('long press', () => {
     expect(listBookmarkTexts(server)).toEqual(['you cannot find it, ask']);
   });
 
-  test('the same clause is saved once, and the second press offers no Undo', async () => {
+  test('a clause that is already bookmarked is saved once', async () => {
     const { server } = await renderBody(PARAGRAPH);
     await longPressToken('cannot');
     await longPressToken('find');
     expect(listBookmarkTexts(server)).toHaveLength(1);
+  });
+
+  test('a clause that is already bookmarked offers no Undo', async () => {
+    await renderBody(PARAGRAPH);
+    await longPressToken('cannot');
+    await longPressToken('find');
     expect(screen.queryByText('Undo')).toBeNull();
   });
 
-  test('leaving the Reader hides Undo and Adjust', async () => {
+  test('leaving the Reader hides Adjust', async () => {
     await renderBody(PARAGRAPH);
     await longPressToken('cannot');
     await pressByLabel('Back');

@@ -1,14 +1,15 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
-import { advanceTimers } from '@genba/dev/testing/renderApp';
+import { pressByLabel } from '@genba/dev/testing/controls';
 import { renderRoute } from '@genba/dev/testing/renderRoute';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { stallRoute } from '@genba/dev/testing/serverRoutes';
+import { screen } from '@testing-library/react-native';
 
 const [article] = hotels.articles;
 const undownloadedParams = { industryId: 'undownloaded-industry', articleId: article.id };
 const disconnectServer = (server) => (server.isReachable = false);
 
 test('it shows skeletons while the industry downloads', async () => {
-  const configureServer = (server) => (server.handlers['GET /content'] = () => new Promise(() => {}));
+  const configureServer = (server) => stallRoute(server, 'GET /content');
   await renderRoute('Reader', undownloadedParams, { configureServer });
   expect(screen.getAllByLabelText('Loading')).not.toHaveLength(0);
 });
@@ -22,8 +23,7 @@ test('Retry opens the article once the server is reachable', async () => {
   const { server } = await renderRoute('Reader', undownloadedParams, { configureServer: disconnectServer });
   server.isReachable = true;
   server.handlers['GET /content'] = () => server.getContent({ industryId: hotels.industryId });
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  await advanceTimers(50);
+  await pressByLabel('Retry');
   expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
 });
 

@@ -1,15 +1,14 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressByLabel, pressByText } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers } from '@genba/dev/testing/renderApp';
 import {
   LONG_ARTICLE_TITLE,
-  pressByLabel,
-  pressByText,
   renderReader,
   renderReadingList,
   SHORT_ARTICLE_TITLE,
 } from '@genba/dev/testing/renderReader';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProgress } from '../../../domain/phases';
 import { ENTRY_DURATION_MS } from '../../../hooks/useIsEntering';
@@ -54,7 +53,7 @@ test('a downloaded article opens offline', async () => {
   expect(screen.getByLabelText(/^Imagine a guest/)).toBeOnTheScreen();
 });
 
-test('choosing another industry selects it and shows its list', async () => {
+test('choosing another industry shows its list', async () => {
   await renderReadingList();
   await pressByText('Other industries');
   await pressByText('Banking');
@@ -75,8 +74,8 @@ test('an industry that fails to download can be retried', async () => {
 });
 
 test('the sheet of other industries closes when a reminder opens the Daily Quiz', async () => {
-  const { services } = await renderReadingList();
+  const { tapReminder } = await renderReadingList();
   await pressByText('Other industries');
-  await act(async () => services.reminders.fireOpen());
+  await tapReminder();
   expect(screen.queryByText('Banking', { includeHiddenElements: true })).toBeNull();
 });

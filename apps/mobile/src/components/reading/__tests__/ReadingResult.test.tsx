@@ -1,5 +1,6 @@
+import { pressByLabel, pressByText } from '@genba/dev/testing/controls';
 import { advanceTimers } from '@genba/dev/testing/renderApp';
-import { LONG_ARTICLE_TITLE, pressByLabel, pressByText, renderReader } from '@genba/dev/testing/renderReader';
+import { LONG_ARTICLE_TITLE, renderReader } from '@genba/dev/testing/renderReader';
 import { screen } from '@testing-library/react-native';
 
 async function finishAfter(app, durationSec) {
@@ -32,7 +33,7 @@ test.each([
 test.each([
   [19, /under 20 seconds/],
   [23, /above 1,500 WPM/],
-])('a reading of %d seconds is stored as study time, and the result says why', async (durationSec, expectedText) => {
+])('a reading of %d seconds counts as study time only', async (durationSec, expectedText) => {
   const app = await renderReader({ title: LONG_ARTICLE_TITLE });
   await finishAfter(app, durationSec);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -66,7 +67,7 @@ test('leaving without Finish stores study time and no reading speed', async () =
   expect(listEvents(app)).toMatchObject([{ durationSec: 45, readingWords: null, readingSec: null }]);
 });
 
-test('a word that was looked up twice is listed once, one tap from a bookmark', async () => {
+test('a word that was looked up twice has one Bookmark button in the result', async () => {
   const app = await renderReader();
   await pressByText('traveled');
   await pressByLabel('Close');

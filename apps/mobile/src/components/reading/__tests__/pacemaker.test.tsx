@@ -1,6 +1,7 @@
+import { pressByLabel, pressByText } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers } from '@genba/dev/testing/renderApp';
-import { editShortArticle, pressByLabel, pressByText, renderReader } from '@genba/dev/testing/renderReader';
+import { editShortArticle, renderReader } from '@genba/dev/testing/renderReader';
 import { screen, within } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
@@ -29,7 +30,7 @@ function getCurrentWord() {
   return within(token).getByText(/\w/).props.children.trim();
 }
 
-test('it starts at 120 WPM and follows elapsed time across paragraphs', async () => {
+test('it follows elapsed time across paragraphs, at 120 WPM by default', async () => {
   const app = await startPacemaker();
   expect(getCurrentWord()).toBe('zero');
   await elapseTime(app, 2_500);
@@ -74,10 +75,15 @@ test.each([
   expect(getCurrentWord()).toBe('three');
 });
 
-test('it turns off after the last token, and then starts from the first', async () => {
+test('it turns off after the last token', async () => {
   const app = await startPacemaker();
   await elapseTime(app, 5_000);
   expect(screen.queryByTestId('pacemaker-highlight')).toBeNull();
+});
+
+test('after the last token it restarts from the first', async () => {
+  const app = await startPacemaker();
+  await elapseTime(app, 5_000);
   await pressByLabel('Start pacemaker');
   expect(getCurrentWord()).toBe('zero');
 });

@@ -1,7 +1,8 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressButton, pressControl } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
-import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { renderApp } from '@genba/dev/testing/renderApp';
+import { screen, within } from '@testing-library/react-native';
 
 import { createProgress } from '../../../domain/phases';
 
@@ -17,11 +18,6 @@ function buildEvent(localDate, fields) {
     ...defaults,
     ...fields,
   };
-}
-
-async function pressControl(role, name, scope = screen) {
-  fireEvent.press(scope.getByRole(role, { name }));
-  await advanceTimers(0);
 }
 
 async function openMyPage(rows = {}) {
@@ -41,18 +37,25 @@ const events = [
 
 test('the first day has an empty state that leads to Home', async () => {
   await openMyPage();
-  await pressControl('button', 'Start studying');
+  await pressButton('Start studying');
   expect(screen.getByRole('tab', { name: 'Words', selected: true })).toBeOnTheScreen();
 });
 
-test('the ring counts memorised and spelled words, as a share of locked words too', async () => {
+describe('the ring', () => {
   const progress = ['memorised', 'spelled'].map((phase, index) => ({
     ...createProgress(hotels.words[index].id),
     phase,
   }));
-  await openMyPage({ progress });
-  expect(screen.getByRole('img', { name: '2 words memorised' })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Unstudied: 16 words, 89%')).toBeOnTheScreen();
+
+  test('counts spelled words as memorised', async () => {
+    await openMyPage({ progress });
+    expect(screen.getByRole('img', { name: '2 words memorised' })).toBeOnTheScreen();
+  });
+
+  test('includes locked words in its shares', async () => {
+    await openMyPage({ progress });
+    expect(screen.getByLabelText('Unstudied: 16 words, 89%')).toBeOnTheScreen();
+  });
 });
 
 test('each of the four charts has the week’s summary', async () => {
@@ -69,7 +72,7 @@ test('each of the four charts has the week’s summary', async () => {
 
 test('tapping a bar shows that day’s value', async () => {
   await openMyPage({ events });
-  await pressControl('button', 'Friday, January 8: 1 h 20 min', getChart('Study time'));
+  await pressButton('Friday, January 8: 1 h 20 min', getChart('Study time'));
   expect(getTooltip(getChart('Study time'))).toHaveTextContent('Jan 8 · 1 h 20 min');
 });
 
@@ -93,12 +96,12 @@ test('the cumulative chart steps to earlier days', async () => {
   await openMyPage({ events });
   await pressControl('radio', 'Cumulative');
   for (let stepCount = 0; stepCount < 3; stepCount += 1) {
-    await pressControl('button', 'Previous day', getChart('Words studied'));
+    await pressButton('Previous day', getChart('Words studied'));
   }
   expect(screen.getByRole('img', { name: 'Jan 7, 2027 · 1,000 words' })).toBeOnTheScreen();
 });
 
-test('the week moves on at midnight', async () => {
+test('the week advances at midnight', async () => {
   const { advanceClock } = await openMyPage({ events });
   await advanceClock(12 * 3_600_000);
   expect(getChart('Words studied').getByRole('button', { name: 'Monday, January 11: 0 words' })).toBeOnTheScreen();

@@ -1,13 +1,13 @@
-import { FixtureError } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressButton } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
-import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '@genba/dev/testing/renderApp';
+import { failRoute } from '@genba/dev/testing/serverRoutes';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   answerCorrectly,
   createStudyServer,
   leaveFeedback,
-  pressButton,
   queryHeading,
   queryHome,
   renderSession,
@@ -36,40 +36,52 @@ async function returnToForeground({ setAppState, advanceClock }, elapsedMs) {
   await setAppState('active');
 }
 
-async function tapReminder({ services }) {
-  await act(async () => services.reminders.fireOpen());
-  await advanceTimers(0);
+/** Launches into a quiz whose only question is `words[0]`. */
+async function renderOneWordQuiz() {
+  const app = await renderApp({ server: createStudyServer([{}], DUE_SETTINGS) });
+  await waitForEntry();
+  return app;
 }
 
 describe('the quiz', () => {
-  test('it opens at launch with five questions, offline too', async () => {
+  test('an offline launch opens it with five questions', async () => {
     const server = createDueServer();
     await renderApp({ server, configureServices: () => (server.isReachable = false) });
     expect(screen.getByText('1 / 5')).toBeOnTheScreen();
   });
 
-  test('a wrong answer counts and is not requeued', async () => {
-    const { server } = await renderApp({ server: createStudyServer([{}], DUE_SETTINGS) });
-    await waitForEntry();
+  test('a wrong answer is not requeued', async () => {
+    await renderOneWordQuiz();
     await pressButton('I don’t know');
     await leaveFeedback();
     await pressButton('Finish');
     expect(queryHome()).toBeOnTheScreen();
+  });
+
+  test('an answer counts towards the word’s progress', async () => {
+    const { server } = await renderOneWordQuiz();
+    await pressButton('I don’t know');
+    await leaveFeedback();
+    await pressButton('Finish');
     expect(server.tables.progress[words[0].id]).toMatchObject({ phase: 'studying', wrongCount: 1 });
   });
 
   test('it counts as done when its summary appears', async () => {
-    const { relaunchApp } = await renderApp({ server: createStudyServer([{}], DUE_SETTINGS) });
-    await waitForEntry();
+    const { relaunchApp } = await renderOneWordQuiz();
     await answerCorrectly(words[0]);
     await relaunchApp();
     expect(queryHome()).toBeOnTheScreen();
   });
 
-  test('Skip goes to Home and records the date', async () => {
-    const { server } = await renderApp({ server: createDueServer() });
+  test('Skip leads to Home', async () => {
+    await renderApp({ server: createDueServer() });
     await pressButton('Skip');
     expect(queryHome()).toBeOnTheScreen();
+  });
+
+  test('Skip records the date', async () => {
+    const { server } = await renderApp({ server: createDueServer() });
+    await pressButton('Skip');
     expect(server.settings.dailyQuizLastDate).toBe('2027-01-10');
   });
 
@@ -95,24 +107,21 @@ describe('the quiz', () => {
 describe('after sign-in', () => {
   test('it waits for the content', async () => {
     const server = createDueServer();
-    let releaseContent;
-    const contentGate = new Promise((resolve) => (releaseContent = resolve));
-    server.handlers['GET /content'] = ({ params }) => contentGate.then(() => server.getContent(params));
+    let resolveContent;
+    const pendingContent = new Promise((resolve) => (resolveContent = resolve));
+    server.handlers['GET /content'] = ({ params }) => pendingContent.then(() => server.getContent(params));
     await signIn(server);
     expect(queryQuiz()).toBeOnTheScreen();
-    releaseContent();
+    resolveContent();
     await waitForEntry();
     expect(screen.getByText('1 / 5')).toBeOnTheScreen();
   });
 
   test('a failed download can be retried', async () => {
     const server = createDueServer();
-    const contentHandler = server.handlers['GET /content'];
-    server.handlers['GET /content'] = () => {
-      throw new FixtureError(503, 'service_unavailable');
-    };
+    const restoreContentRoute = failRoute(server, 'GET /content');
     await signIn(server);
-    server.handlers['GET /content'] = contentHandler;
+    restoreContentRoute();
     await pressButton('Retry');
     await waitForEntry();
     expect(screen.getByText('1 / 5')).toBeOnTheScreen();
@@ -144,8 +153,7 @@ describe('return to the foreground', () => {
   });
 
   test('on a new day it replaces the summary of the previous quiz', async () => {
-    const app = await renderApp({ server: createStudyServer([{}], DUE_SETTINGS) });
-    await waitForEntry();
+    const app = await renderOneWordQuiz();
     await answerCorrectly(words[0]);
     await returnToForeground(app, DAY_MS);
     expect(screen.getByText('1 / 1')).toBeOnTheScreen();
@@ -164,7 +172,8 @@ describe('return to the foreground', () => {
 
 describe('a reminder tap', () => {
   test('opens it even if it was done today', async () => {
-    await tapReminder(await renderApp());
+    const { tapReminder } = await renderApp();
+    await tapReminder();
     expect(queryQuiz()).toBeOnTheScreen();
   });
 
@@ -174,13 +183,15 @@ describe('a reminder tap', () => {
   });
 
   test('opens no second quiz above an open one', async () => {
-    await tapReminder(await renderApp({ server: createDueServer() }));
+    const { tapReminder } = await renderApp({ server: createDueServer() });
+    await tapReminder();
     await pressButton('Skip');
     expect(queryHome()).toBeOnTheScreen();
   });
 
   test('replaces an open session, so Skip leads to Home', async () => {
-    await tapReminder(await renderSession(createServer()));
+    const { tapReminder } = await renderSession(createServer());
+    await tapReminder();
     await pressButton('Skip');
     expect(queryHome()).toBeOnTheScreen();
   });
@@ -188,7 +199,7 @@ describe('a reminder tap', () => {
   test('leads to Home when there are no questions', async () => {
     const app = await renderApp({ server: createStudyServer([WAITING_FIELDS]) });
     await pressButton('Study Hotels');
-    await tapReminder(app);
+    await app.tapReminder();
     expect(queryHome()).toBeOnTheScreen();
   });
 });

@@ -1,13 +1,13 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressButton } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
-import { addReceiptRoute } from '@genba/dev/testing/receiptRoute';
 import { advanceTimers } from '@genba/dev/testing/renderApp';
+import { addReceiptRoute } from '@genba/dev/testing/serverRoutes';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createStudyServer,
   editServerWords,
-  pressButton,
   queryHeading,
   queryHome,
   renderSetup,
@@ -29,7 +29,7 @@ test('a session holds at most the chosen number of words', async () => {
   expect(screen.getByText('1 / 10')).toBeOnTheScreen();
 });
 
-test('the session starts in the chosen unit', async () => {
+test('the session leaves out a deselected unit', async () => {
   await renderSetup(createServer());
   fireEvent.press(screen.getByRole('checkbox', { name: new RegExp(firstUnit.title) }));
   await pressButton('Start');

@@ -1,8 +1,9 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressButton } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
 import { START_TIME } from '@genba/dev/testing/storeServices';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProgress } from '../../../domain/phases';
 import { formatTimestamp } from '../../../domain/time';
@@ -27,11 +28,6 @@ export function editServerWords(server, editWords) {
     return { ...content, words: editWords(content.words) };
   };
   return server;
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(0);
 }
 
 export function waitForEntry() {
