@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from pydantic_core import from_json
 from sqlalchemy import URL, Engine, Result, create_engine, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
@@ -27,6 +28,7 @@ def create_database_engine(database_url: str | URL, pool_size: int = 5) -> Engin
         pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        json_deserializer=from_json,
         # Bound parameters hold password hashes and learners' text, and exception messages are logged.
         hide_parameters=True,
         connect_args={**CONNECTION_TIMEOUTS, "options": "-c timezone=UTC"},

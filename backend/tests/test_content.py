@@ -4,7 +4,10 @@ import pytest
 import time_machine
 
 from genba.clock import get_current_time
-from tests.support.catalogue import change_item, find_item, list_ids
+from genba.models import Word
+from genba.schemas.content import ContentResponse
+from genba.services.catalogue_removal import remove_items
+from tests.support.catalogue import change_item, edit_catalogue, find_item, list_ids
 from tests.support.learners import get_invalid_fields
 
 
@@ -15,6 +18,40 @@ def test_industries_lists_the_tree_with_counts(client, catalogue):
     assert len(industries) == 3
     assert hotels["parentId"] == str(catalogue.services.id)
     assert (hotels["wordCount"], hotels["dialogueCount"], hotels["articleCount"]) == (2, 2, 1)
+
+
+@pytest.mark.parametrize("learner_fixture", ["learner", "premium_learner"])
+@pytest.mark.parametrize("params", [{}, {"since": "2020-01-01T00:00:00.000Z"}], ids=["download", "changes"])
+def test_a_response_has_exactly_the_fields_and_formats_of_its_schema(request, catalogue, learner_fixture, params):
+    content = request.getfixturevalue(learner_fixture).get_content(industryId=catalogue.hotels.id, **params)
+
+    assert content == ContentResponse.model_validate(content).model_dump(mode="json", by_alias=True)
+
+
+def test_a_download_omits_a_removed_item_without_a_tombstone(learner, catalogue, session_factory):
+    with edit_catalogue(session_factory) as write:
+        remove_items(write, Word, [catalogue.free_word.id])
+
+    content = learner.get_content(industryId=catalogue.hotels.id)
+
+    assert (list_ids(content["words"]), content["tombstones"]) == ([str(catalogue.paid_word.id)], [])
+
+
+def test_an_article_that_is_rescheduled_to_the_future_becomes_a_tombstone(learner, catalogue, session_factory):
+    since = learner.get_content()["nextSince"]
+    change_item(session_factory, catalogue.article, published_at=get_current_time() + timedelta(days=1))
+
+    content = learner.get_content(since=since, industryId=catalogue.hotels.id)
+
+    assert (content["articles"], content["tombstones"]) == ([], [{"type": "article", "id": str(catalogue.article.id)}])
+
+
+def test_words_are_ordered_by_unit(learner, catalogue, session_factory):
+    change_item(session_factory, catalogue.free_unit, sort_order=2)
+
+    words = learner.get_content(industryId=catalogue.hotels.id)["words"]
+
+    assert list_ids(words) == [str(catalogue.paid_word.id), str(catalogue.free_word.id)]
 
 
 def test_a_free_word_is_complete(learner, catalogue):
@@ -30,6 +67,14 @@ def test_a_free_learner_gets_no_paid_field_of_a_locked_word(learner, catalogue, 
 
     assert (word["isLocked"], word["headword"], word["meaningsJa"]) == (True, "invoice", [])
     assert [word[name] for name in ("exampleEn", "exampleJa", "audioUrl", "exampleAudioUrl")] == [None] * 4
+
+
+def test_a_free_learner_gets_no_distractors_of_a_locked_word(learner, catalogue, session_factory):
+    change_item(session_factory, catalogue.paid_word, distractor_ids=[catalogue.free_word.id])
+
+    word = find_item(learner.get_content()["words"], catalogue.paid_word)
+
+    assert word["distractorIds"] == []
 
 
 def test_a_free_learner_gets_no_lines_of_a_locked_dialogue(learner, catalogue):

@@ -24,7 +24,7 @@ from genba.services.speech_clips import assign_speech_clips
 # An arbitrary key for `pg_advisory_xact_lock`, unique within this application.
 CATALOGUE_LOCK_KEY = 1001
 
-_SELECT_VERSION = select(func.max(CatalogueVersion.updated_at))
+SELECT_CATALOGUE_VERSION = select(func.max(CatalogueVersion.updated_at))
 
 
 @dataclass
@@ -50,7 +50,7 @@ class CatalogueWrite:
 
 
 def get_catalogue_version(session: Session) -> datetime:
-    return session.connection().scalar(_SELECT_VERSION) or EPOCH
+    return session.connection().scalar(SELECT_CATALOGUE_VERSION) or EPOCH
 
 
 @contextmanager

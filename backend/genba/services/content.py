@@ -2,30 +2,35 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, replace
-from datetime import datetime
+from datetime import UTC, datetime
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, select
+from pydantic_core import to_json
+from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from genba.clock import EPOCH
-from genba.database import SessionFactory, fetch_dictionaries
-from genba.models import Article, ContentItem, ContentMove, ContentType, Dialogue, DialogueLine, Industry, Unit, Word
+from genba.database import SessionFactory
+from genba.models import ContentType, Industry
 from genba.schemas import content as schemas
+from genba.schemas.base import format_timestamp
 from genba.services.catalogue_write import get_catalogue_version
+from genba.services.content_statements import ContentFilter, build_content_statement
 from genba.services.media import build_audio_url
 
 CACHED_DOWNLOAD_COUNT = 64
 
-_LOCKED_WORD_FIELDS: dict[str, Any] = {
-    "meanings_ja": [],
-    "example_en": None,
-    "example_ja": None,
-    "audio_url": None,
-    "example_audio_url": None,
-    "distractor_ids": [],
+JsonObject = dict[str, Any]
+
+_LOCKED_WORD_FIELDS: JsonObject = {
+    "meaningsJa": [],
+    "exampleEn": None,
+    "exampleJa": None,
+    "audioUrl": None,
+    "exampleAudioUrl": None,
+    "distractorIds": [],
 }
 
 
@@ -36,8 +41,8 @@ class ContentQuery:
     is_premium: bool
     can_synthesize: bool
 
-    def is_locked(self, row: dict[str, Any]) -> bool:
-        return not (row["is_free"] or self.is_premium)
+    def is_locked(self, *, is_free: bool) -> bool:
+        return not (is_free or self.is_premium)
 
 
 def list_industries(session: Session) -> list[schemas.Industry]:
@@ -74,116 +79,90 @@ def _render_cached_download(session_factory: SessionFactory, query: ContentQuery
 
 
 def _render_changes(session_factory: SessionFactory, query: ContentQuery) -> bytes:
+    statement = build_content_statement(
+        ContentFilter(has_since=query.since is not None, has_industry_id=query.industry_id is not None)
+    )
     with session_factory.begin() as session:
-        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        response = _ChangeReader(session, query).read_changes()
-    return response.model_dump_json(by_alias=True).encode()
+        stored = session.connection().execute(statement, {"since": query.since, "industry_id": query.industry_id}).one()
+    return to_json(_ResponseBuilder(query).build_response(stored))
 
 
-class _ChangeReader:
-    def __init__(self, session: Session, query: ContentQuery) -> None:
-        self.session = session
+@lru_cache
+def _reformat_timestamp(postgres_timestamp: str) -> str:
+    """Convert a time in PostgreSQL's JSON to the API's format. All rows of one catalogue write have the same time."""
+    return format_timestamp(datetime.fromisoformat(postgres_timestamp).astimezone(UTC))
+
+
+class _ResponseBuilder:
+    """Turns the result of `build_content_statement` into the JSON of a `ContentResponse`, changing it in place.
+
+    It bypasses the Pydantic models for speed, so nothing filters the keys: each snake_case key must be popped.
+    """
+
+    def __init__(self, query: ContentQuery) -> None:
         self.query = query
-        self.tombstones: list[schemas.Tombstone] = []
+        self.tombstones: list[JsonObject] = []
 
-    def read_changes(self) -> schemas.ContentResponse:
-        return schemas.ContentResponse.model_validate(
-            {
-                "next_since": get_catalogue_version(self.session),
-                "industries": self._read_industries(),
-                "units": self._read_units(),
-                "words": self._read_words(),
-                "dialogues": self._read_dialogues(),
-                "articles": self._read_articles(),
-                "tombstones": self.tombstones + self._read_moves(),
-                "is_premium": self.query.is_premium,
-            }
-        )
-
-    def _build_conditions(self, model: type[ContentItem]) -> list[ColumnElement[bool]]:
-        since, industry_id = self.query.since, self.query.industry_id
-        conditions: list[ColumnElement[bool]] = [
-            model.deleted_at.is_(None) if since is None else model.updated_at > since
-        ]
-        if industry_id is not None and model is not Industry:
-            conditions.append(model.__table__.c.industry_id == industry_id)
-        return conditions
-
-    def _fetch_rows(self, statement: Executable) -> list[dict[str, Any]]:
-        return fetch_dictionaries(self.session.connection().execute(statement))
-
-    def _select_visible_rows(self, content_type: ContentType, statement: Executable) -> list[dict[str, Any]]:
-        """Return the rows that learners can see, and record a tombstone for each of the others."""
-        visible_rows = []
-        for row in self._fetch_rows(statement):
-            if row["deleted_at"] is None and (content_type is not ContentType.ARTICLE or row["is_published"]):
-                visible_rows.append(row)
-            elif self.query.since is not None:
-                self.tombstones.append(schemas.Tombstone(type=content_type, id=row["id"]))
-        return visible_rows
-
-    def _build_audio_url(self, recording_id: str | None, speech_clip_id: str | None) -> str | None:
-        return build_audio_url(recording_id, speech_clip_id, can_synthesize=self.query.can_synthesize)
-
-    def _read_industries(self) -> list[dict[str, Any]]:
-        statement = select(Industry.__table__).where(*self._build_conditions(Industry)).order_by(Industry.sort_order)
-        return self._select_visible_rows(ContentType.INDUSTRY, statement)
-
-    def _read_units(self) -> list[dict[str, Any]]:
-        statement = select(Unit.__table__).where(*self._build_conditions(Unit)).order_by(Unit.sort_order)
-        rows = self._select_visible_rows(ContentType.UNIT, statement)
-        return [row | {"is_locked": self.query.is_locked(row)} for row in rows]
-
-    def _read_words(self) -> list[dict[str, Any]]:
-        statement = (
-            select(Word.__table__, Unit.is_free)
-            .join(Unit, Unit.id == Word.unit_id)
-            .where(*self._build_conditions(Word))
-            .order_by(Unit.sort_order, Word.sort_order)
-        )
-        return [self._build_word(row) for row in self._select_visible_rows(ContentType.WORD, statement)]
-
-    def _build_word(self, row: dict[str, Any]) -> dict[str, Any]:
-        if self.query.is_locked(row):
-            return row | _LOCKED_WORD_FIELDS | {"is_locked": True}
-        return row | {
-            "audio_url": self._build_audio_url(row["recording_id"], row["speech_clip_id"]),
-            "example_audio_url": self._build_audio_url(row["example_recording_id"], row["example_speech_clip_id"]),
-            "is_locked": False,
+    def build_response(self, stored: Row[*tuple[Any, ...]]) -> JsonObject:
+        return {
+            "industries": self._list_visible_items(ContentType.INDUSTRY, stored.industries),
+            "units": self._build_units(stored.units),
+            "words": self._build_words(stored.words),
+            "dialogues": self._build_dialogues(stored.dialogues, stored.dialogue_lines),
+            "articles": self._build_articles(stored.articles),
+            "tombstones": self.tombstones + stored.move_tombstones,
+            "nextSince": format_timestamp(stored.version or EPOCH),
+            "isPremium": self.query.is_premium,
         }
 
-    def _read_dialogues(self) -> list[dict[str, Any]]:
-        conditions = self._build_conditions(Dialogue)
-        lines: defaultdict[UUID, list[dict[str, Any]]] = defaultdict(list)
-        for line in self._fetch_rows(
-            select(DialogueLine.__table__).join(Dialogue).where(*conditions).order_by(DialogueLine.order)
-        ):
-            audio_url = self._build_audio_url(line["recording_id"], line["speech_clip_id"])
-            lines[line["dialogue_id"]].append(line | {"audio_url": audio_url})
+    def _list_visible_items(self, content_type: ContentType, rows: list[JsonObject]) -> list[JsonObject]:
+        """Return the rows that learners can see, and record a tombstone for each of the others."""
+        items = []
+        for row in rows:
+            if row.pop("is_visible"):
+                row["updatedAt"] = _reformat_timestamp(row["updatedAt"])
+                items.append(row)
+            else:
+                self.tombstones.append({"type": content_type, "id": row["id"]})
+        return items
 
-        statement = select(Dialogue.__table__).where(*conditions).order_by(Dialogue.sort_order)
-        return [
-            row
-            | {
-                "is_locked": self.query.is_locked(row),
-                "line_count": len(lines[row["id"]]),
-                "lines": [] if self.query.is_locked(row) else lines[row["id"]],
-            }
-            for row in self._select_visible_rows(ContentType.DIALOGUE, statement)
-        ]
-
-    def _read_articles(self) -> list[dict[str, Any]]:
-        statement = (
-            select(Article.__table__).where(*self._build_conditions(Article)).order_by(Article.published_at.desc())
+    def _pop_audio_url(self, row: JsonObject, recording_key: str, speech_clip_key: str) -> str | None:
+        return build_audio_url(
+            row.pop(recording_key), row.pop(speech_clip_key), can_synthesize=self.query.can_synthesize
         )
-        return self._select_visible_rows(ContentType.ARTICLE, statement)
 
-    def _read_moves(self) -> list[schemas.Tombstone]:
-        if self.query.since is None or self.query.industry_id is None:
-            return []
-        moves = self.session.scalars(
-            select(ContentMove).where(
-                ContentMove.industry_id == self.query.industry_id, ContentMove.moved_at > self.query.since
-            )
-        )
-        return [schemas.Tombstone(type=move.item_type, id=move.item_id) for move in moves]
+    def _build_units(self, rows: list[JsonObject]) -> list[JsonObject]:
+        units = self._list_visible_items(ContentType.UNIT, rows)
+        for unit in units:
+            unit["isLocked"] = self.query.is_locked(is_free=unit["isFree"])
+        return units
+
+    def _build_words(self, rows: list[JsonObject]) -> list[JsonObject]:
+        words = self._list_visible_items(ContentType.WORD, rows)
+        for word in words:
+            word["audioUrl"] = self._pop_audio_url(word, "recording_id", "speech_clip_id")
+            word["exampleAudioUrl"] = self._pop_audio_url(word, "example_recording_id", "example_speech_clip_id")
+            word["isLocked"] = self.query.is_locked(is_free=word.pop("is_free"))
+            if word["isLocked"]:
+                word.update(_LOCKED_WORD_FIELDS)
+        return words
+
+    def _build_dialogues(self, rows: list[JsonObject], line_rows: list[JsonObject]) -> list[JsonObject]:
+        lines_by_dialogue_id: defaultdict[str, list[JsonObject]] = defaultdict(list)
+        for line in line_rows:
+            line["audioUrl"] = self._pop_audio_url(line, "recording_id", "speech_clip_id")
+            lines_by_dialogue_id[line.pop("dialogue_id")].append(line)
+
+        dialogues = self._list_visible_items(ContentType.DIALOGUE, rows)
+        for dialogue in dialogues:
+            lines = lines_by_dialogue_id[dialogue["id"]]
+            dialogue["isLocked"] = self.query.is_locked(is_free=dialogue["isFree"])
+            dialogue["lineCount"] = len(lines)
+            dialogue["lines"] = [] if dialogue["isLocked"] else lines
+        return dialogues
+
+    def _build_articles(self, rows: list[JsonObject]) -> list[JsonObject]:
+        articles = self._list_visible_items(ContentType.ARTICLE, rows)
+        for article in articles:
+            article["publishedAt"] = _reformat_timestamp(article["publishedAt"])
+        return articles
