@@ -20,7 +20,8 @@ MEBIBYTE = 1024 * KIBIBYTE
 DEFAULT_BODY_LIMIT = 256 * KIBIBYTE
 BODY_LIMIT_BY_PATH_PREFIX = {"/sync": 8 * MEBIBYTE, "/admin": 20 * MEBIBYTE}
 WEBSOCKET_MESSAGE_LIMIT = 4 * KIBIBYTE
-GZIP_LEVEL = 5
+# Level 5 makes a content download 6% smaller and takes about 75% longer.
+GZIP_LEVEL = 3
 SHUTDOWN_TIMEOUT_SECONDS = 10
 # Uvicorn replaces a process that has not answered within this time, which includes its imports. With the default of
 # 5 seconds, a busy host kills every process before it starts.
