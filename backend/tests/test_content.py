@@ -7,8 +7,16 @@ from genba.clock import get_current_time
 from genba.models import Word
 from genba.schemas.content import ContentResponse
 from genba.services.catalogue_removal import remove_items
+from genba.services.content import WHOLE_CATALOGUE_READS_PER_USER
 from tests.support.catalogue import change_item, edit_catalogue, find_item, list_ids
-from tests.support.learners import get_invalid_fields
+from tests.support.learners import get_error, get_invalid_fields
+
+
+@pytest.fixture
+def rate_limited_learner(learner, catalogue):
+    for _ in range(WHOLE_CATALOGUE_READS_PER_USER.max_requests):
+        learner.get_content()
+    return learner
 
 
 def test_industries_lists_the_tree_with_counts(client, catalogue):
@@ -150,6 +158,26 @@ def test_a_since_ahead_of_the_catalogue_returns_everything(learner, catalogue):
     content = learner.get_content(since="2999-01-01T00:00:00.000Z")
 
     assert (len(content["words"]), content["nextSince"]) == (2, learner.get_content()["nextSince"])
+
+
+@pytest.mark.parametrize("params", [{}, {"since": "2020-01-01T00:00:00.000Z"}], ids=["download", "changes"])
+def test_reads_of_the_whole_catalogue_are_rate_limited(rate_limited_learner, params):
+    assert get_error(rate_limited_learner.get("/content", **params)) == (429, "rate_limited")
+
+
+def test_the_rate_limit_applies_per_learner(rate_limited_learner, other_learner):
+    assert other_learner.get("/content").status_code == 200
+
+
+@pytest.mark.parametrize("params", [{}, {"since": "2020-01-01T00:00:00.000Z"}], ids=["download", "changes"])
+def test_the_rate_limit_exempts_reads_of_one_industry(rate_limited_learner, catalogue, params):
+    assert rate_limited_learner.get("/content", industryId=catalogue.hotels.id, **params).status_code == 200
+
+
+def test_the_rate_limit_exempts_a_request_with_the_current_since(rate_limited_learner, catalogue):
+    since = rate_limited_learner.get_content(industryId=catalogue.hotels.id)["nextSince"]
+
+    assert rate_limited_learner.get("/content", since=since).status_code == 200
 
 
 def test_a_download_is_compressed(learner, catalogue):

@@ -30,4 +30,4 @@ def get_content(
     query = content.ContentQuery(
         since, industry_id, is_premium=user.is_premium, can_synthesize=context.speech_synthesizer is not None
     )
-    return Response(content.render_content(context.session_factory, query), media_type="application/json")
+    return Response(content.render_content(context.session_factory, user.id, query), media_type="application/json")

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, replace
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
@@ -19,8 +19,11 @@ from genba.schemas.base import format_timestamp
 from genba.services.catalogue_write import get_catalogue_version
 from genba.services.content_statements import ContentFilter, build_content_statement
 from genba.services.media import build_audio_url
+from genba.services.rate_limits import RateLimit
 
 CACHED_DOWNLOAD_COUNT = 64
+# Caching these would not bound their cost: each `since` is another response, and each is megabytes to compress.
+WHOLE_CATALOGUE_READS_PER_USER = RateLimit("whole-catalogue-user", 30, timedelta(minutes=10))
 
 JsonObject = dict[str, Any]
 
@@ -50,8 +53,12 @@ def list_industries(session: Session) -> list[schemas.Industry]:
     return [schemas.Industry.model_validate(industry) for industry in industries]
 
 
-def render_content(session_factory: SessionFactory, query: ContentQuery) -> bytes:
-    """Return the JSON of the `ContentResponse` for `query`."""
+def render_content(session_factory: SessionFactory, user_id: UUID, query: ContentQuery) -> bytes:
+    """Return the JSON of the `ContentResponse` for `query`.
+
+    Raises:
+        RateLimitedError: `query` has no `industry_id`, and `user_id` exceeds `WHOLE_CATALOGUE_READS_PER_USER`.
+    """
     with session_factory.begin() as session:
         version = get_catalogue_version(session)
 
@@ -64,7 +71,9 @@ def render_content(session_factory: SessionFactory, query: ContentQuery) -> byte
     if query.since is not None and query.since > version:
         # The database was restored from a backup, so any row may differ from the client's copy.
         query = replace(query, since=EPOCH)
-    if query.since is None and query.industry_id is not None:
+    if query.industry_id is None:
+        WHOLE_CATALOGUE_READS_PER_USER.consume(session_factory, str(user_id))
+    elif query.since is None:
         return _render_cached_download(session_factory, query, version)
     return _render_changes(session_factory, query)
 
