@@ -1,4 +1,5 @@
 import shutil
+from dataclasses import replace
 from io import BytesIO
 
 import pytest
@@ -73,6 +74,14 @@ def test_a_recording_replaces_the_synthesised_clip(client, learner, catalogue, s
 
 def test_the_second_speaker_has_the_second_voice(learner, catalogue):
     assert list_line_audio(learner, catalogue) == ["rms:Good evening.", "slt:What is your ADR?"]
+
+
+def test_a_changed_dialogue_line_gets_a_new_clip(learner, catalogue, session_factory):
+    changed_line = replace(catalogue.free_dialogue.lines[0], text_en="Good morning.")
+
+    change_item(session_factory, catalogue.free_dialogue, lines=[changed_line])
+
+    assert list_line_audio(learner, catalogue) == ["rms:Good morning."]
 
 
 def test_a_words_tts_text_applies_in_its_industrys_dialogues(learner, catalogue, session_factory):

@@ -106,12 +106,12 @@ def save_dialogues(write: CatalogueWrite, drafts: Sequence[DialogueDraft]) -> li
     for dialogue in dialogues:
         if dialogue.id in changed_lines:
             write.record_change(dialogue)
+            write.stale_speech_industry_ids.add(dialogue.industry_id)
             write.session.add_all(
                 DialogueLine(dialogue_id=dialogue.id, order=order, **line.to_values())
                 for order, line in enumerate(changed_lines[dialogue.id])
             )
     write.session.flush()
-    write.stale_speech_industry_ids.update(draft.industry_id for draft in drafts)
     return dialogues
 
 

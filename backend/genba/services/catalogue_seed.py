@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from genba.catalogue_files import Catalogue, CatalogueFileError, IndustryRecord, WordRecord
-from genba.catalogue_files.word_rules import validate_word_list
+from genba.catalogue_files.word_rules import list_blocking_problems
 from genba.models import Article, ContentItem, Dialogue, Industry, PartOfSpeech, Unit, Word
 from genba.services import catalogue_items
 from genba.services.catalogue_drafts import (
@@ -61,10 +61,9 @@ def seed_catalogue(session: Session, catalogue: Catalogue) -> bool:
 
 
 def _check_words(words: Sequence[WordRecord]) -> None:
-    # No blocking problem depends on which words are free.
-    for index, problem in validate_word_list(free_words=[], paid_words=words):
-        if problem.is_blocking:
-            raise CatalogueFileError(replace(words[index].location, column=problem.column), problem.message)
+    if problems := list_blocking_problems(words):
+        index, problem = min(problems, key=lambda indexed_problem: indexed_problem[0])
+        raise CatalogueFileError(replace(words[index].location, column=problem.column), problem.message)
 
 
 def _seed_industries(write: CatalogueWrite, industries: Sequence[IndustryRecord]) -> None:

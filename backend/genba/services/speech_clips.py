@@ -100,9 +100,12 @@ def assign_speech_clips(
         .execution_options(populate_existing=True)
     ).all()
 
+    words_by_industry_id: dict[UUID, list[Word]] = {industry_id: [] for industry_id in industry_ids}
+    for word in words:
+        words_by_industry_id[word.industry_id].append(word)
     pronunciations = {
-        industry_id: _collect_pronunciations(word for word in words if word.industry_id == industry_id)
-        for industry_id in industry_ids
+        industry_id: _collect_pronunciations(industry_words)
+        for industry_id, industry_words in words_by_industry_id.items()
     }
 
     slots = [slot for word in words for slot in _list_word_slots(word, pronunciations[word.industry_id])]
