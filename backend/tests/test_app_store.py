@@ -161,7 +161,7 @@ def test_a_subscription_can_be_restored_after_its_account_is_deleted(learner, ot
     assert other_learner.verify_receipt("apple", receipt).json() == {"premiumUntil": to_timestamp(30)}
 
 
-def test_resubscribing_from_another_account_moves_the_subscription_for_good(learner, other_learner):
+def test_resubscribing_from_another_account_moves_the_subscription_permanently(learner, other_learner):
     old_receipt = sign_transaction(expires_days=-5, appAccountToken=str(learner.id))
     learner.verify_receipt("apple", old_receipt)
 
@@ -184,17 +184,35 @@ def test_a_notification_grants_a_purchase_that_the_app_never_sent(client, learne
     assert learner.get_premium_until() == to_timestamp(30)
 
 
-def test_a_grace_period_extends_premium_and_survives_a_later_receipt(client, learner):
+def start_grace_period(learner, days):
     learner.verify_receipt("apple", sign_transaction(expires_days=-1))
-    renewal = CHAIN.sign({"signedDate": to_milliseconds(0), "gracePeriodExpiresDate": to_milliseconds(15)})
-    post_notification(client, sign_transaction(expires_days=-1), signedRenewalInfo=renewal)
+    renewal = CHAIN.sign({"signedDate": to_milliseconds(0), "gracePeriodExpiresDate": to_milliseconds(days)})
+    post_notification(learner.client, sign_transaction(expires_days=-1), signedRenewalInfo=renewal)
+
+
+def test_a_grace_period_extends_premium(learner):
+    start_grace_period(learner, days=15)
+
+    assert learner.get_premium_until() == to_timestamp(15)
+
+
+def test_a_later_receipt_does_not_end_a_grace_period(learner):
+    start_grace_period(learner, days=15)
 
     learner.verify_receipt("apple", sign_transaction(expires_days=-1, signed_days=1))
 
     assert learner.get_premium_until() == to_timestamp(15)
 
 
-def test_a_refund_ends_premium_and_replays_do_not_restore_it(client, learner):
+def test_a_refund_ends_premium(client, learner):
+    learner.verify_receipt("apple", sign_transaction()).raise_for_status()
+
+    post_notification(client, sign_refund())
+
+    assert learner.get_premium_until() is None
+
+
+def test_replays_do_not_restore_premium_after_a_refund(client, learner):
     learner.verify_receipt("apple", sign_transaction())
     post_notification(client, sign_refund())
 

@@ -162,10 +162,17 @@ def test_an_unconfigured_server_signs_nobody_in(client):
     assert get_error(post_sign_in(client)) == (503, "service_unavailable")
 
 
-def test_deletion_succeeds_during_an_outage_and_the_token_is_revoked_once_afterwards(client, context, apple_api):
+def test_deletion_succeeds_during_an_outage(client, apple_api):
     learner = sign_in(client)
     apple_api.is_down = True
+
     assert learner.delete_account().status_code == 204
+
+
+def test_a_deleted_accounts_token_is_revoked_once_after_an_outage(client, context, apple_api):
+    learner = sign_in(client)
+    apple_api.is_down = True
+    learner.delete_account()
     revoke_apple_tokens(context)
     apple_api.is_down = False
 

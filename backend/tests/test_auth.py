@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import jwt
@@ -15,13 +15,13 @@ def post_login(client, email, password):
 
 
 def test_signup_returns_a_user_with_default_settings(client):
-    response = client.post("/auth/signup", json={"email": "new@example.com", "password": PASSWORD})
+    with time_machine.travel(datetime(2027, 1, 10, tzinfo=UTC), tick=False):
+        response = client.post("/auth/signup", json={"email": "new@example.com", "password": PASSWORD})
 
     assert response.status_code == 201
-    user = response.json()["user"]
-    assert user == {
-        "id": user["id"],
-        "createdAt": user["createdAt"],
+    assert response.json()["user"] == {
+        "id": jwt.decode(response.json()["token"], options={"verify_signature": False})["sub"],
+        "createdAt": "2027-01-10T00:00:00.000Z",
         "email": "new@example.com",
         "premiumUntil": None,
         "timezone": "Asia/Tokyo",

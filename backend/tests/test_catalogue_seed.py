@@ -77,13 +77,20 @@ def test_a_changed_file_updates_an_unedited_row(seed_words, session_factory):
     assert list_live_words(session_factory) == {"vacancy": ["空き部屋"]}
 
 
-def test_a_word_follows_the_files_out_and_back_in(seed_words, session_factory):
+def test_a_word_that_left_the_files_is_removed(seed_words, session_factory):
     seed_words(VACANCY, INVOICE)
 
     seed_words(VACANCY)
+
     assert set(list_live_words(session_factory)) == {"vacancy"}
 
+
+def test_a_word_that_returns_to_the_files_is_restored(seed_words, session_factory):
     seed_words(VACANCY, INVOICE)
+    seed_words(VACANCY)
+
+    seed_words(VACANCY, INVOICE)
+
     assert set(list_live_words(session_factory)) == {"vacancy", "invoice"}
 
 

@@ -75,11 +75,16 @@ def test_create_editor_refuses_a_short_password(run_command):
     assert (result.exit_code, result.stderr.split(":")[0]) == (1, "password")
 
 
-def test_delete_account_deletes_only_after_confirmation(run_command, learner):
-    run_command("delete-account", learner.email, stdin="n\n")
+def test_delete_account_keeps_the_account_without_confirmation(run_command, learner):
+    result = run_command("delete-account", learner.email, stdin="n\n")
+
+    assert "Accounts deleted: 0" in result.stdout
     assert learner.get("/content").status_code == 200
 
+
+def test_delete_account_deletes_the_account_after_confirmation(run_command, learner):
     run_command("delete-account", learner.email, stdin="y\n")
+
     assert get_error(learner.get("/content")) == (401, "account_deleted")
 
 

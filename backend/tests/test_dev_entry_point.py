@@ -76,7 +76,11 @@ def test_an_unreachable_database_is_reported_in_one_line():
     assert (result.exit_code, "Start PostgreSQL" in line, "hidden" in line) == (1, True, False)
 
 
-def test_the_production_app_has_no_mailbox_and_no_cors(client):
-    response = client.get("/dev/mailbox?email=free@example.com", headers={"Origin": "http://localhost:8081"})
+def test_the_production_app_has_no_mailbox(client):
+    assert client.get("/dev/mailbox?email=free@example.com").status_code == 404
 
-    assert (response.status_code, "Access-Control-Allow-Origin" in response.headers) == (404, False)
+
+def test_the_production_app_sends_no_cors_header(client):
+    response = client.get("/health", headers={"Origin": "http://localhost:8081"})
+
+    assert "Access-Control-Allow-Origin" not in response.headers

@@ -145,6 +145,12 @@ def test_the_worker_retries_a_failed_acknowledgement(context, learner, play_api)
     assert play_api.acknowledged_tokens == ["token"]
 
 
+def test_an_outage_is_reported_as_unavailable(learner, play_api):
+    play_api.failing_method = "GET"
+
+    assert get_error(learner.verify_receipt("google", "token")) == (503, "store_unavailable")
+
+
 def test_an_outage_keeps_the_last_known_entitlement(context, learner, play_api):
     learner.verify_receipt("google", "token")
     play_api.failing_method = "GET"

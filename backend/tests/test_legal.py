@@ -17,7 +17,7 @@ def test_the_default_language_is_japanese(client):
     assert "<h1>利用規約</h1>" in client.get("/legal/terms").text
 
 
-def test_the_operators_details_stay_text(client, settings):
+def test_the_operators_details_are_html_escaped(client, settings):
     settings.operator = settings.operator.model_copy(update={"address": "<b>1-1</b>"})
 
     assert "&lt;b&gt;1-1&lt;/b&gt;" in client.get("/legal/commercial-transactions").text

@@ -76,7 +76,7 @@ def test_an_unknown_address_gets_the_same_response_and_no_mail(client, context):
     assert context.mail_sender.sent_mails == []
 
 
-def test_requests_are_limited_per_address(client, learner):
+def test_requests_are_limited_per_email(client, learner):
     assert [request_reset(client, learner.email).status_code for _ in range(6)] == [204] * 5 + [429]
 
 

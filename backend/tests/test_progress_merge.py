@@ -44,7 +44,7 @@ def merge_rows(learner, catalogue, session_factory):
 
 
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])
-def test_shared_case(merge_rows, case):
+def test_the_winner_of_a_shared_case_is_stored_in_either_order(merge_rows, case):
     expected = case[case["winner"]] | {"wordId": None}
 
     assert merge_rows(case["left"], case["right"]) == expected

@@ -74,7 +74,7 @@ def test_recording_replaces_the_synthesised_clip(editor, client, word_url, get_w
     ],
     ids=["html", "empty", "truncated", "flac", "nan", "silent", "long", "sample_rate"],
 )
-def test_upload_is_judged_by_its_content(editor, word_url, get_word, create_data, expected):
+def test_upload_with_unusable_audio_is_refused(editor, word_url, get_word, create_data, expected):
     response = submit_form(editor, word_url, files=build_upload(create_data()))
 
     assert expected in list_field_errors(response)["recording_id"]

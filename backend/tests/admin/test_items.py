@@ -73,7 +73,7 @@ def test_bad_value_in_every_field_is_reported(editor, section, value):
     assert list_field_errors(response)
 
 
-def test_markup_stays_text(editor, create_item, section):
+def test_markup_is_html_escaped(editor, create_item, section):
     form_page = create_item(section, **dict.fromkeys(TEXT_FIELDS[section], MARKUP))
     list_page = editor.get(f"/admin/{section}", params={"search": MARKUP})
 

@@ -105,7 +105,7 @@ def test_unrecognized_columns_are_named_beside_the_template(upload_file):
 
 
 @pytest.mark.parametrize("tab", PreviewTab)
-def test_markup_stays_text(editor, upload_file, tab):
+def test_markup_is_html_escaped(editor, upload_file, tab):
     preview = upload_file("word,meaning,unit,<b>\n<b>x,<b>,<b>\nvacancy,<b>,<b>\nkey,,", name="<b>.csv")
     page = editor.get(preview.url, params={"tab": tab}).text
     assert "&lt;b&gt;" in page
@@ -121,7 +121,7 @@ def test_a_preview_runs_a_fixed_number_of_queries(editor, upload_file, executed_
     statement_counts = []
     for url in [upload_file(build_word_list(row_count)).url for row_count in (1, 80)]:
         executed_statements.clear()
-        editor.get(url)
+        editor.get(url).raise_for_status()
         statement_counts.append(len(executed_statements))
     assert statement_counts[0] == statement_counts[1]
 

@@ -19,12 +19,12 @@ def parametrize_cases(file_name):
 
 
 @parametrize_cases("tokens.json")
-def test_lookup_forms(case):
+def test_text_splits_into_the_expected_lookup_forms(case):
     assert list_lookup_forms(case["text"]) == case["tokens"]
 
 
 @parametrize_cases("tokens.json")
-def test_token_count(case):
+def test_token_count_equals_the_number_of_lookup_forms(case):
     assert count_tokens(case["text"]) == len(case["tokens"])
 
 
@@ -35,7 +35,7 @@ def test_normalization_is_idempotent(text):
 
 
 @parametrize_cases("distractors.json")
-def test_distractor_overlap(case):
+def test_a_distractor_is_usable_unless_the_meanings_overlap(case):
     assert is_usable_distractor(case["wordMeanings"], case["candidateMeanings"]) is case["isUsable"]
 
 

@@ -46,4 +46,6 @@ def test_an_exported_file_imports_unchanged(run_command, tmp_path):
 
 
 def test_export_refuses_an_unknown_extension(run_command, tmp_path):
-    assert "xlsx, csv, tsv" in run_command("export-words", "hotels", tmp_path / "hotels.pdf").stderr
+    result = run_command("export-words", "hotels", tmp_path / "hotels.pdf")
+    assert result.exit_code != 0
+    assert "xlsx, csv, tsv" in result.stderr

@@ -148,7 +148,7 @@ def test_a_file_above_the_size_limit_is_refused():
     assert read_file_problem(b"a" * (limits.MAXIMUM_FILE_BYTES + 1)).code == "file_too_large"
 
 
-def test_a_workbook_is_judged_by_its_unpacked_size():
+def test_a_workbook_above_the_unpacked_size_limit_is_refused():
     output = io.BytesIO(save_workbook(build_workbook(["word", "meaning"], ["a", "一"])))
     with ZipFile(output, "a", ZIP_DEFLATED) as archive:
         archive.writestr("xl/media/image.bmp", bytes(limits.MAXIMUM_UNPACKED_MEBIBYTES * limits.BYTES_PER_MEBIBYTE))
