@@ -15,6 +15,12 @@ export function pressButton(name, scope = screen) {
   return pressControl('button', name, scope);
 }
 
+/** For a press whose outcome needs timers to run, such as a purchase. */
+export async function pressButtonAndSettle(name) {
+  await pressButton(name);
+  await advanceTimers(SETTLE_DURATION_MS);
+}
+
 export async function pressByLabel(label) {
   fireEvent.press(screen.getByLabelText(label));
   await advanceTimers(SETTLE_DURATION_MS);

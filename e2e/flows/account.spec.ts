@@ -92,14 +92,14 @@ test('Apple sign-in creates an account and returns to it', async ({ page }) => {
 test('the e-mailed code resets the password and revokes other sessions', async ({ page }) => {
   const learner = await createLearner();
   const password = 'a brand new password';
-  const readMails = () => callApi(`/dev/mailbox?email=${encodeURIComponent(learner.email)}`);
+  const readMailbox = () => callApi(`/dev/mailbox?email=${encodeURIComponent(learner.email)}`);
   await page.goto('/');
   await page.getByLabel('E-mail address').fill(learner.email);
   await pressButton(page, 'Forgot your password?');
   await pressButton(page, 'Send code');
 
-  await expect.poll(readMails).toHaveLength(1);
-  const [mail] = await readMails();
+  await expect.poll(readMailbox).toHaveLength(1);
+  const [mail] = await readMailbox();
   await page.getByLabel('6-digit code').fill(mail.body.match(/\b\d{6}\b/)[0]);
   await page.getByLabel('New password', { exact: true }).fill(password);
   await pressButton(page, 'Reset and sign in');

@@ -1,7 +1,7 @@
 import { expect, openTab, pressButton, signIn, test } from '../support/devices';
 import { callApi, createLearner } from '../support/learners';
 
-test('acceptance check 5: a locked unit opens the Paywall, and opens itself after a purchase', async ({ page }) => {
+test('a locked unit opens the Paywall, and opens itself after a purchase', async ({ page }) => {
   const learner = await createLearner();
   const lockedUnit = learner.content.units.find((unit) => unit.isLocked);
   await signIn(page, learner);

@@ -43,9 +43,9 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
       );
     });
 
-    await test.step('exactly the deleted bookmarks are gone', () => {
-      const goneIds = [...outcome.uniqueBookmarkIds].filter((id) => !outcome.isBookmarkLive(id));
-      expect(new Set(goneIds)).toEqual(outcome.deletedBookmarkIds);
+    await test.step('exactly the deleted bookmarks are absent', () => {
+      const absentIds = [...outcome.uniqueBookmarkIds].filter((id) => !outcome.isBookmarkLive(id));
+      expect(new Set(absentIds)).toEqual(outcome.deletedBookmarkIds);
     });
   });
 }

@@ -1,5 +1,6 @@
-import { FixtureError, hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
+import { failRoute } from '@genba/dev/testing/serverRoutes';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 let sockets;
@@ -28,7 +29,7 @@ function receiveMessage(type) {
   return emitSocketEvent('onmessage', { data: JSON.stringify({ type }) });
 }
 
-/** Launches the app and forgets the requests of the launch. */
+/** Launches the app and clears the requests of the launch. */
 async function launchApp() {
   const app = await renderApp();
   app.server.requests.length = 0;
@@ -81,8 +82,7 @@ test('an entitlement message unlocks paid units', async () => {
   expect(screen.getByRole('button', { name: 'Study this unit' })).toBeOnTheScreen();
 });
 
-test('the reconnection delay doubles, and a connection resets it', async () => {
-  await launchApp();
+describe('the reconnection delay', () => {
   async function expectReconnectionAfter(delayMs) {
     const socketCount = sockets.length;
     await emitSocketEvent('onclose', { code: 1006 });
@@ -91,10 +91,19 @@ test('the reconnection delay doubles, and a connection resets it', async () => {
     await advanceTimers(10);
     expect(sockets).toHaveLength(socketCount + 1);
   }
-  await expectReconnectionAfter(2000);
-  await expectReconnectionAfter(4000);
-  await receiveMessage('ready');
-  await expectReconnectionAfter(2000);
+
+  test('doubles', async () => {
+    await launchApp();
+    await expectReconnectionAfter(2000);
+    await expectReconnectionAfter(4000);
+  });
+
+  test('is reset by a connection', async () => {
+    await launchApp();
+    await expectReconnectionAfter(2000);
+    await receiveMessage('ready');
+    await expectReconnectionAfter(2000);
+  });
 });
 
 test.each([
@@ -113,9 +122,7 @@ test.each([
 
 test('close code 4401 returns to Welcome without reconnecting', async () => {
   const { server } = await launchApp();
-  server.handlers['POST /sync'] = () => {
-    throw new FixtureError(401, 'account_deleted');
-  };
+  failRoute(server, 'POST /sync', 401, 'account_deleted');
   await emitSocketEvent('onclose', { code: 4401 });
   await advanceTimers(60_000);
   expect(screen.getByLabelText('Password')).toBeOnTheScreen();

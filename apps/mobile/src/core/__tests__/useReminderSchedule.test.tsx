@@ -1,6 +1,6 @@
-import { FixtureError } from '@genba/dev/fixtureApi/FixtureServer';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
+import { failRoute } from '@genba/dev/testing/serverRoutes';
 
 async function renderWithReminder({
   permission = 'granted',
@@ -18,15 +18,9 @@ async function renderWithReminder({
   return { ...app, reminders: app.services.reminders };
 }
 
-async function reopenApp({ setAppState }) {
+async function returnToForeground({ setAppState }) {
   await setAppState('background');
   await setAppState('active');
-}
-
-function revokeSession(server) {
-  server.handlers['POST /sync'] = () => {
-    throw new FixtureError(401, 'unauthorized');
-  };
 }
 
 test('a launch schedules the stored reminder without cancelling it first', async () => {
@@ -42,7 +36,7 @@ test('the notification is in the interface language', async () => {
 test('a time that another device chose is scheduled', async () => {
   const app = await renderWithReminder();
   app.server.settings = { ...app.server.settings, reminderTime: '21:15' };
-  await reopenApp(app);
+  await returnToForeground(app);
   expect(app.reminders.scheduledReminder.time).toBe('21:15');
 });
 
@@ -62,7 +56,7 @@ test('a synced reminder does not show the system prompt', async () => {
 test('a permission that was granted in system settings schedules on return', async () => {
   const app = await renderWithReminder({ permission: 'denied' });
   app.reminders.setPermission('granted');
-  await reopenApp(app);
+  await returnToForeground(app);
   expect(app.reminders.scheduledReminder.time).toBe('07:30');
 });
 
@@ -71,8 +65,8 @@ test('the end of the session cancels, even while a schedule call is in flight', 
   jest
     .spyOn(app.reminders, 'getPermission')
     .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 1000, 'granted')));
-  revokeSession(app.server);
-  await reopenApp(app);
+  failRoute(app.server, 'POST /sync', 401, 'unauthorized');
+  await returnToForeground(app);
   await advanceTimers(1000);
   expect(app.reminders.scheduledReminder).toBeNull();
 });

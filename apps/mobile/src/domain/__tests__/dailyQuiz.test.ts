@@ -19,6 +19,10 @@ function pickIds(freeHeadwords, paidHeadwords, fieldsByWordId) {
   return joinIds(pickDailyQuizWords(words, units, buildProgressTable(fieldsByWordId)));
 }
 
+test('at 2027-01-09T15:30Z it is 10 January in Tokyo', () => {
+  expect(TOKYO_DATE).toBe('2027-01-10');
+});
+
 test.each([
   [null, true],
   ['2027-01-09', true],

@@ -25,10 +25,17 @@ test('the same part of speech is preferred', () => {
   expect(buildSortedChoices(buildWord('A'), otherWords)).toEqual(['[A]', '[X]', '[Y]', '[Z]']);
 });
 
-test('invoice and bill never meet, even as a listed distractor', () => {
+describe('invoice and bill never meet, even as listed distractors', () => {
   const invoice = buildWord('invoice', { meaningsJa: ['請求書'], distractorIds: ['bill'] });
-  const bill = buildWord('bill', { meaningsJa: ['勘定', '請求書'] });
-  expect(buildSortedChoices(invoice, [bill, ...buildWords('XYZ')])).not.toContain('勘定');
+  const bill = buildWord('bill', { meaningsJa: ['勘定', '請求書'], distractorIds: ['invoice'] });
+
+  test('bill is not a choice for invoice', () => {
+    expect(buildSortedChoices(invoice, [bill, ...buildWords('XYZ')])).not.toContain('勘定');
+  });
+
+  test('invoice is not a choice for bill', () => {
+    expect(buildSortedChoices(bill, [invoice, ...buildWords('XYZ')])).not.toContain('請求書');
+  });
 });
 
 test('a locked word does not count as a distractor', () => {

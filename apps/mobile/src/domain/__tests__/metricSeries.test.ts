@@ -23,8 +23,11 @@ test('cumulative WPM has daily values with gaps', () => {
   expect(listValues(buildSeries('cumulative', 'avgWpm'))).toEqual([120, null, 180]);
 });
 
-test('the summary is the total, or the average for WPM', () => {
+test('the summary of a count is its total', () => {
   expect(buildSeries('week', 'wordsStudied').summary).toBe(15);
+});
+
+test('the summary of WPM is the average', () => {
   expect(buildSeries('week', 'avgWpm').summary).toBe(140);
 });
 

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
-import { applyAnswer, createProgress, getStep, isDue, PHASES, STEP_2_INTERVAL_MS } from '../phases';
+import { applyAnswer, createProgress, getStep, isDue, PHASES } from '../phases';
 import { formatTimestamp } from '../time';
 
 const NOW = Date.parse('2027-01-10T03:00:00.000Z');
+const TWENTY_HOURS_MS = 20 * 3_600_000;
 
 function buildProgress(fields) {
   return { ...createProgress('word'), phase: 'studying', ...fields };
@@ -33,16 +34,16 @@ test('the first Step 2 question is due at once', () => {
 });
 
 test.each([
-  ['19:59:59 ago', STEP_2_INTERVAL_MS - 1000, false],
-  ['20:00:00 ago', STEP_2_INTERVAL_MS, true],
-  ['20 hours ahead', -STEP_2_INTERVAL_MS, false],
-  ['more than 20 hours ahead', -STEP_2_INTERVAL_MS - 1, true],
+  ['19:59:59 ago', TWENTY_HOURS_MS - 1000, false],
+  ['20:00:00 ago', TWENTY_HOURS_MS, true],
+  ['20 hours ahead', -TWENTY_HOURS_MS, false],
+  ['more than 20 hours ahead', -TWENTY_HOURS_MS - 1, true],
 ])('isDue with a lastStep2At %s', (_name, elapsedMs, expected) => {
   expect(isDue(buildStep2Progress(1, elapsedMs), NOW)).toBe(expected);
 });
 
 test('the third correct Step 2 answer makes the word memorised', () => {
-  expect(applyAnswer(buildStep2Progress(2, STEP_2_INTERVAL_MS), true, NOW)).toMatchObject({
+  expect(applyAnswer(buildStep2Progress(2, TWENTY_HOURS_MS), true, NOW)).toMatchObject({
     phase: 'memorised',
     memorisedAt: formatTimestamp(NOW),
   });
@@ -53,7 +54,7 @@ test('a correct Step 2 answer before the due time does not count', () => {
 });
 
 test('a wrong Step 2 answer returns the word to the start of Step 1', () => {
-  expect(applyAnswer(buildStep2Progress(2, STEP_2_INTERVAL_MS), false, NOW)).toMatchObject({
+  expect(applyAnswer(buildStep2Progress(2, TWENTY_HOURS_MS), false, NOW)).toMatchObject({
     phase: 'studying',
     step1Streak: 0,
     step2Correct: 0,
@@ -73,7 +74,7 @@ test.each(['memorised', 'spelled'])('a wrong Step 3 answer keeps a word %s and i
 test('a phase never goes down, whatever the answers and the clock do', () => {
   const answerArbitrary = fc.record({
     isCorrect: fc.constantFrom(true, true, true, false),
-    clockChangeMs: fc.integer({ min: -STEP_2_INTERVAL_MS, max: 4 * STEP_2_INTERVAL_MS }),
+    clockChangeMs: fc.integer({ min: -TWENTY_HOURS_MS, max: 4 * TWENTY_HOURS_MS }),
   });
   fc.assert(
     fc.property(fc.constantFrom(...PHASES), fc.array(answerArbitrary, { size: 'medium' }), (phase, answers) => {

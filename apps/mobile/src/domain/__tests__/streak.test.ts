@@ -11,7 +11,7 @@ test('consecutive days count across a year boundary', () => {
   expect(countStreak(['2026-12-31', '2027-01-01', '2027-01-02'], '2027-01-02')).toBe(3);
 });
 
-test('a streak stands until the day after its last study ends', () => {
+test('a streak that ended yesterday still counts today', () => {
   expect(countStreak(['2027-01-08', '2027-01-09'], '2027-01-10')).toBe(2);
 });
 

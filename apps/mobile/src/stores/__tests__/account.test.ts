@@ -1,5 +1,6 @@
-import { FixtureError, hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
 import { createDevice, launchStore } from '@genba/dev/testing/createDevice';
+import { failRoute } from '@genba/dev/testing/serverRoutes';
 
 import { deleteAccount, signOut, startSession } from '../accountThunks';
 import { saveState } from '../deviceThunks';
@@ -25,9 +26,7 @@ async function signOutOffline() {
 }
 
 async function receiveUnauthorized({ server, store }, code) {
-  server.handlers['POST /sync'] = () => {
-    throw new FixtureError(401, code);
-  };
+  failRoute(server, 'POST /sync', 401, code);
   await store.dispatch(requestSync());
   await jest.advanceTimersByTimeAsync(0);
 }

@@ -36,12 +36,23 @@ test('a changed word replaces the stored one in list order', async () => {
   expect(selectSelectedWords(device.store.getState())[0].headword).toBe('lodging');
 });
 
-test('a removed word leaves the lists and keeps its progress', async () => {
-  const device = await createDevice();
-  device.store.dispatch(recordAnswer(word.id, true));
-  await receiveChanges(device, { tombstones: [{ type: 'word', id: word.id }] });
-  expect(findWord(device.store, word)).toBeUndefined();
-  expect(selectWordProgress(device.store.getState(), word.id).phase).toBe('studying');
+describe('a removed word', () => {
+  async function removeAnsweredWord() {
+    const device = await createDevice();
+    device.store.dispatch(recordAnswer(word.id, true));
+    await receiveChanges(device, { tombstones: [{ type: 'word', id: word.id }] });
+    return device;
+  }
+
+  test('leaves the lists', async () => {
+    const { store } = await removeAnsweredWord();
+    expect(findWord(store, word)).toBeUndefined();
+  });
+
+  test('keeps its progress', async () => {
+    const { store } = await removeAnsweredWord();
+    expect(selectWordProgress(store.getState(), word.id).phase).toBe('studying');
+  });
 });
 
 test('a new entitlement downloads the paid fields', async () => {
@@ -67,8 +78,24 @@ test('paid content locks when premium lapses offline', async () => {
   expect(findWord(store, paidWord)).toMatchObject({ isLocked: true, meaningsJa: [], audioUrl: null });
 });
 
+test('the progress of a paid word stays when premium lapses', async () => {
+  const { services, store } = await createDevice(createServer({ premiumUntil }));
+  store.dispatch(recordAnswer(paidWord.id, true));
+  services.clock.advanceTime(1000);
+  store.dispatch(readClock());
+  expect(selectWordProgress(store.getState(), paidWord.id).phase).toBe('studying');
+});
+
 test('a word marked as known is not a study word', async () => {
   const { store } = await createDevice();
+  expect(selectStudyWords(store.getState())).toContainEqual(word);
   store.dispatch(setWordsExcluded([word.id], true));
   expect(selectStudyWords(store.getState())).not.toContainEqual(word);
+});
+
+test('a word marked as known keeps its phase', async () => {
+  const { store } = await createDevice();
+  store.dispatch(recordAnswer(word.id, true));
+  store.dispatch(setWordsExcluded([word.id], true));
+  expect(selectWordProgress(store.getState(), word.id).phase).toBe('studying');
 });

@@ -15,6 +15,12 @@ test.each([
   expect(store.getState().learner.premiumUntil).toBe(premiumUntil);
 });
 
+test.each(['storeUnreachable', 'verificationDeferred'])('%s keeps the last known premiumUntil', async (status) => {
+  const { store } = await createDevice(createServer({ premiumUntil: PREMIUM_UNTIL }));
+  await store.dispatch(updateEntitlement(async () => ({ status })));
+  expect(store.getState().learner.premiumUntil).toBe(PREMIUM_UNTIL);
+});
+
 test('a result that arrives after an account switch is discarded', async () => {
   const { store, server } = await createDevice();
   await store.dispatch(

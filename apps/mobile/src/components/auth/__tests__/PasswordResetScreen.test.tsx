@@ -1,14 +1,10 @@
-import { FixtureError } from '@genba/dev/fixtureApi/FixtureServer';
-import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
+import { pressButton } from '@genba/dev/testing/controls';
+import { renderApp } from '@genba/dev/testing/renderApp';
+import { failRoute } from '@genba/dev/testing/serverRoutes';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const REQUEST_ROUTE = 'POST /auth/password-reset/request';
 const CONFIRM_ROUTE = 'POST /auth/password-reset/confirm';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(0);
-}
 
 async function requestCode() {
   const app = await renderApp({ isSignedIn: false });
@@ -37,14 +33,14 @@ test('a code in full-width digits is sent in its plain form', async () => {
 
 test('a refused code is explained beside its field', async () => {
   const { server } = await requestCode();
-  server.handlers[CONFIRM_ROUTE] = () => Promise.reject(new FixtureError(400, 'invalid_reset_code'));
+  failRoute(server, CONFIRM_ROUTE, 400, 'invalid_reset_code');
   await submitCode('123456');
   expect(screen.getByText('This code is incorrect or has expired.')).toBeOnTheScreen();
 });
 
 test('a rate-limited request for a new code says so', async () => {
   const { server } = await requestCode();
-  server.handlers[REQUEST_ROUTE] = () => Promise.reject(new FixtureError(429, 'rate_limited'));
+  failRoute(server, REQUEST_ROUTE, 429, 'rate_limited');
   await pressButton('Send a new code');
   expect(screen.getByText(/Too many attempts/)).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressButton, pressControl } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
 import { START_TIME } from '@genba/dev/testing/storeServices';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBookmark } from '../../../domain/bookmarks';
 import { PaywallScreen } from '../../paywall/PaywallScreen';
@@ -19,14 +20,9 @@ function createBookmark(fields) {
 const word = createBookmark({ kind: 'word', text: 'guest', meaning: '宿泊客' });
 const phrase = createBookmark({ text: 'short and clear' });
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(0);
-}
-
 async function openBookmarks(bookmarks = [word, phrase]) {
   const app = await renderApp({ server: createServer({ rows: { bookmarks } }) });
-  await pressControl('Bookmarks', 'tab');
+  await pressControl('tab', 'Bookmarks');
   return app;
 }
 
@@ -41,7 +37,7 @@ async function deleteByAccessibilityAction({ text }) {
 }
 
 async function typeNote(note) {
-  await pressControl('Add a note: guest');
+  await pressButton('Add a note: guest');
   fireEvent.changeText(screen.getByPlaceholderText('When would you use it?'), note);
 }
 
@@ -55,48 +51,53 @@ describe('the list', () => {
 
   test('leads to Reading while it is empty', async () => {
     await openBookmarks([]);
-    await pressControl('Read an article');
+    await pressButton('Read an article');
     expect(screen.getByRole('tab', { name: 'Reading' })).toBeSelected();
   });
 
   test('filters by kind', async () => {
     await openBookmarks();
-    await pressControl('Phrases', 'radio');
+    await pressControl('radio', 'Phrases');
     expect(screen.getByText(phrase.text)).toBeOnTheScreen();
     expect(screen.queryByText(word.text)).toBeNull();
   });
 
   test('offers to show everything when a search has no match', async () => {
     await openBookmarks();
-    await pressControl('Search bookmarks');
+    await pressButton('Search bookmarks');
     fireEvent.changeText(screen.getByPlaceholderText('Search bookmarks'), 'invoice');
-    await pressControl('Show all');
+    await pressButton('Show all');
     expect(screen.getByText(word.text)).toBeOnTheScreen();
   });
 });
 
 describe('deleting', () => {
-  test('the screen-reader action deletes the bookmark and syncs the deletion', async () => {
-    const { server } = await openBookmarks();
+  test('the screen-reader action deletes the bookmark', async () => {
+    await openBookmarks();
     await deleteByAccessibilityAction(word);
     expect(screen.queryByText(word.text)).toBeNull();
+  });
+
+  test('a deletion is synced', async () => {
+    const { server } = await openBookmarks();
+    await deleteByAccessibilityAction(word);
     expect(server.tables.bookmarks[word.id].deletedAt).not.toBeNull();
   });
 
   test('Undo restores the bookmark with a note that was typed just before', async () => {
     const { server } = await openBookmarks();
     await typeNote('For the night shift');
-    await pressControl('Delete bookmark');
+    await pressButton('Delete bookmark');
     expect(screen.queryByText(word.text)).toBeNull();
-    await pressControl('Undo');
+    await pressButton('Undo');
     expect(server.tables.bookmarks[word.id]).toMatchObject({ deletedAt: null, note: 'For the night shift' });
   });
 });
 
 describe('a note', () => {
   test.each([
-    ['Done is pressed', () => pressControl('Done')],
-    ['the sheet is dismissed', () => pressControl('Close')],
+    ['Done is pressed', () => pressButton('Done')],
+    ['the sheet is dismissed', () => pressButton('Close')],
     ['the app goes to the background', (app) => app.setAppState('background')],
     ['typing pauses', () => advanceTimers(1000)],
   ])('is stored when %s', async (_name, triggerSave) => {
@@ -109,19 +110,18 @@ describe('a note', () => {
   });
 
   test('is stored and closed when a reminder opens the Daily Quiz', async () => {
-    const { server, services } = await openBookmarks();
+    const { server, tapReminder } = await openBookmarks();
     await typeNote('For the night shift');
-    await act(async () => services.reminders.fireOpen());
-    await advanceTimers(0);
+    await tapReminder();
     expect(screen.queryByDisplayValue('For the night shift', { includeHiddenElements: true })).toBeNull();
     expect(server.tables.bookmarks[word.id].note).toBe('For the night shift');
   });
 
   test('is removed when its text is cleared', async () => {
     const { server } = await openBookmarks([{ ...word, note: 'Old' }]);
-    await pressControl('Edit the note: guest');
+    await pressButton('Edit the note: guest');
     fireEvent.changeText(screen.getByDisplayValue('Old'), ' ');
-    await pressControl('Done');
+    await pressButton('Done');
     expect(server.tables.bookmarks[word.id].note).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressButton, pressControl } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
@@ -19,11 +20,6 @@ jest.mock('expo-keep-awake', () => ({
 const [dialogue, paidDialogue] = hotels.dialogues;
 const { lines } = dialogue;
 
-async function pressControl(name, role = 'button', scope = screen) {
-  fireEvent.press(scope.getByRole(role, { name }));
-  await advanceTimers(0);
-}
-
 /** Clips stay pending until `endClip` resolves the latest one. */
 async function openList({ server = createServer(), hasAudio = true } = {}) {
   let resolveClip;
@@ -34,7 +30,7 @@ async function openList({ server = createServer(), hasAudio = true } = {}) {
       if (!hasAudio) audioCache.loadClip = () => Promise.reject(new Error('Audio download failed: status=404'));
     },
   });
-  await pressControl('Conversation', 'tab');
+  await pressControl('tab', 'Conversation');
   return {
     ...app,
     ...app.services.audioPlayer,
@@ -44,7 +40,7 @@ async function openList({ server = createServer(), hasAudio = true } = {}) {
 
 async function openDialogue(options = {}, { title } = dialogue) {
   const app = await openList(options);
-  await pressControl(new RegExp(title));
+  await pressButton(new RegExp(title));
   return app;
 }
 
@@ -70,13 +66,13 @@ describe('the list', () => {
   test('a finished dialogue is marked as practised', async () => {
     await openDialogue();
     await skipToEnd();
-    await pressControl('Done');
+    await pressButton('Done');
     expect(screen.getByRole('button', { name: /Practised/ })).toHaveTextContent(new RegExp(dialogue.title));
   });
 
   test('a dialogue that was left at once is not marked as practised', async () => {
     await openDialogue();
-    await pressControl('Back');
+    await pressButton('Back');
     expect(screen.queryByText('Practised')).toBeNull();
   });
 });
@@ -85,24 +81,24 @@ describe('a line', () => {
   test('hides its translation on request', async () => {
     await openDialogue();
     expect(screen.getByText(lines[0].textJa)).toBeOnTheScreen();
-    await pressControl('Japanese translation', 'checkbox');
+    await pressControl('checkbox', 'Japanese translation');
     expect(screen.queryByText(lines[0].textJa)).toBeNull();
   });
 
   test('plays alone from its own button', async () => {
     const { playFile, endClip } = await openDialogue();
-    await pressControl('Play audio', 'button', within(screen.getByLabelText('Line 3')));
+    await pressButton('Play audio', within(screen.getByLabelText('Line 3')));
     await endClip();
     await advanceTimers(LINE_GAP_MS);
     expect(playFile.mock.calls).toEqual([[matchClip(2), 1]]);
   });
 
-  test('is bookmarked with its translation, and the bookmark reopens the dialogue at it', async () => {
+  test('is the current one when its bookmark opens the dialogue', async () => {
     await openDialogue();
-    await pressControl('Bookmark', 'button', within(screen.getByLabelText('Line 7')));
-    await pressControl('Back');
-    await pressControl('Bookmarks', 'tab');
-    await pressControl(new RegExp(lines[6].textJa));
+    await pressButton('Bookmark', within(screen.getByLabelText('Line 7')));
+    await pressButton('Back');
+    await pressControl('tab', 'Bookmarks');
+    await pressButton(new RegExp(lines[6].textJa));
     expect(getCurrentLine().getByText(lines[6].textEn)).toBeOnTheScreen();
   });
 });
@@ -110,7 +106,7 @@ describe('a line', () => {
 describe('the modes', () => {
   test('listen plays the lines in turn', async () => {
     const { playFile, endClip } = await openDialogue();
-    await pressControl('Play');
+    await pressButton('Play');
     await endClip();
     await advanceTimers(LINE_GAP_MS);
     expect(playFile).toHaveBeenLastCalledWith(matchClip(1), 1);
@@ -119,8 +115,8 @@ describe('the modes', () => {
 
   test('repeat leaves time to speak after a line', async () => {
     const { playFile, endClip } = await openDialogue();
-    await pressControl('Repeat', 'radio');
-    await pressControl('Play');
+    await pressControl('radio', 'Repeat');
+    await pressButton('Play');
     await endClip();
     await advanceTimers(getRepeatDurationMs(lines[0].textEn, 1) - 1);
     expect(screen.getByText('Now say it aloud')).toBeOnTheScreen();
@@ -130,10 +126,10 @@ describe('the modes', () => {
 
   async function reachRolePlayPrompt() {
     const app = await openDialogue();
-    await pressControl('Japanese translation', 'checkbox');
-    await pressControl('Role-play', 'radio');
-    await pressControl('Receptionist', 'radio');
-    await pressControl('Play');
+    await pressControl('checkbox', 'Japanese translation');
+    await pressControl('radio', 'Role-play');
+    await pressControl('radio', 'Receptionist');
+    await pressButton('Play');
     await app.endClip();
     await advanceTimers(LINE_GAP_MS);
     return app;
@@ -147,7 +143,7 @@ describe('the modes', () => {
 
   test('Reveal shows and plays the prompted line', async () => {
     const { playFile } = await reachRolePlayPrompt();
-    await pressControl('Reveal');
+    await pressButton('Reveal');
     expect(screen.getByText(lines[1].textEn)).toBeOnTheScreen();
     expect(playFile).toHaveBeenLastCalledWith(matchClip(1), 1);
   });
@@ -155,7 +151,7 @@ describe('the modes', () => {
   test('the finished state starts the next mode', async () => {
     const { playFile } = await openDialogue();
     await skipToEnd();
-    await pressControl('Repeat the lines');
+    await pressButton('Repeat the lines');
     expect(screen.getByRole('radio', { name: 'Repeat' })).toBeChecked();
     expect(playFile).toHaveBeenLastCalledWith(matchClip(0), 1);
   });
@@ -164,25 +160,29 @@ describe('the modes', () => {
 describe('playback', () => {
   test('restarts the line at a changed speed', async () => {
     const { playFile } = await openDialogue();
-    await pressControl('Play');
-    await pressControl('Play at 0.75× speed', 'checkbox');
+    await pressButton('Play');
+    await pressControl('checkbox', 'Play at 0.75× speed');
     expect(playFile).toHaveBeenLastCalledWith(matchClip(0), 0.75);
   });
 
-  test('without audio has no play buttons and advances by tapping', async () => {
+  test('without audio has no play buttons', async () => {
     await openDialogue({ hasAudio: false });
     expect(screen.queryByRole('button', { name: 'Play audio' })).toBeNull();
-    await pressControl('Play');
+  });
+
+  test('without audio advances by tapping', async () => {
+    await openDialogue({ hasAudio: false });
+    await pressButton('Play');
     await skipToEnd('Next');
     expect(screen.getByText('Well done!')).toBeOnTheScreen();
   });
 
   test('resumes at the interrupted line', async () => {
     const { playFile, endClip } = await openDialogue();
-    await pressControl('Next line');
-    await pressControl('Play');
+    await pressButton('Next line');
+    await pressButton('Play');
     await endClip('stopped');
-    await pressControl('Play');
+    await pressButton('Play');
     expect(playFile.mock.calls).toEqual([
       [matchClip(1), 1],
       [matchClip(1), 1],
@@ -191,10 +191,10 @@ describe('playback', () => {
 
   test.each([
     ['in the background', (app) => app.setAppState('background')],
-    ['on leaving the screen', () => pressControl('Back')],
+    ['on leaving the screen', () => pressButton('Back')],
   ])('stops %s', async (_name, leaveScreen) => {
     const app = await openDialogue();
-    await pressControl('Play');
+    await pressButton('Play');
     app.stopPlayback.mockClear();
     await leaveScreen(app);
     expect(app.stopPlayback).toHaveBeenCalled();
@@ -203,9 +203,9 @@ describe('playback', () => {
 
   test('keeps the screen awake until it is paused', async () => {
     await openDialogue();
-    await pressControl('Play');
+    await pressButton('Play');
     expect(mockWakeLockCount).toBe(1);
-    await pressControl('Pause');
+    await pressButton('Pause');
     expect(mockWakeLockCount).toBe(0);
   });
 });
@@ -225,7 +225,7 @@ test('the recorded time excludes the background', async () => {
   await advanceClock(600_000);
   await setAppState('active');
   await advanceClock(15_000);
-  await pressControl('Back');
+  await pressButton('Back');
   expect(Object.values(server.tables.events)).toMatchObject([
     { kind: 'dialogue', sourceId: dialogue.id, durationSec: 45 },
   ]);

@@ -1,4 +1,5 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressButton, pressControl } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
 import { renderRoute } from '@genba/dev/testing/renderRoute';
@@ -6,11 +7,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 function renderFirstPicker() {
   return renderApp({ server: createServer({ settings: { selectedIndustryIds: [] } }) });
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(0);
 }
 
 async function searchIndustries(query) {
@@ -33,7 +29,7 @@ test('an industry that a search hides stays selected', async () => {
   const { server } = await renderFirstPicker();
   await pressControl('checkbox', /Hotels/);
   await searchIndustries('no such industry');
-  await pressControl('button', 'Start with 1 industry');
+  await pressButton('Start with 1 industry');
   expect(server.settings.selectedIndustryIds).toEqual([hotels.industryId]);
 });
 

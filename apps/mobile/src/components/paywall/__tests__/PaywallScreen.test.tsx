@@ -1,8 +1,9 @@
 import industriesFixture from '@genba/dev/fixtureApi/fixtures/industries.json';
-import { FixtureError, hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressButtonAndSettle } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
-import { addReceiptRoute } from '@genba/dev/testing/serverRoutes';
+import { addReceiptRoute, failRoute } from '@genba/dev/testing/serverRoutes';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -19,20 +20,19 @@ async function openPaywall(configureStore = (_store) => {}) {
   return { ...app, store };
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(10);
-}
-
 async function expectPaidUnitOpen() {
   await advanceTimers(10);
   expect(screen.getByText(paidWord.meaningsJa[0], { exact: false })).toBeOnTheScreen();
   expect(screen.queryByText('Welcome to Premium', { includeHiddenElements: true })).toBeNull();
 }
 
-test('it shows the store’s prices and the selected plan’s renewal terms', async () => {
+test('the yearly plan is preselected, with its price and its saving', async () => {
   await openPaywall();
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Yearly.*Save 38%.*¥483 a month.*¥5,800/);
+});
+
+test('the renewal terms are those of the selected plan', async () => {
+  await openPaywall();
   fireEvent.press(screen.getByRole('radio', { name: /Monthly/ }));
   expect(screen.getByText('¥780 a month. Renews automatically until you cancel.')).toBeOnTheScreen();
 });
@@ -67,14 +67,14 @@ test('Subscribe is disabled while the plans load', async () => {
 test('Retry loads the plans once the store is reachable', async () => {
   const { store } = await openPaywall((fakeStore) => fakeStore.setBehavior('unreachable'));
   store.setBehavior('succeed');
-  await pressButton('Retry');
+  await pressButtonAndSettle('Retry');
   expect(screen.getByText('¥5,800')).toBeOnTheScreen();
 });
 
 test('buying the selected plan continues to the unit that was tapped', async () => {
   const { store } = await openPaywall();
   fireEvent.press(screen.getByRole('radio', { name: /Monthly/ }));
-  await pressButton('Subscribe');
+  await pressButtonAndSettle('Subscribe');
   await expectPaidUnitOpen();
   expect(store.purchases).toMatchObject([{ productId: 'premium.monthly', isFinished: true }]);
 });
@@ -82,7 +82,7 @@ test('buying the selected plan continues to the unit that was tapped', async () 
 test('a double tap buys once', async () => {
   const { store } = await openPaywall();
   fireEvent.press(screen.getByRole('button', { name: 'Subscribe' }));
-  await pressButton('Subscribe');
+  await pressButtonAndSettle('Subscribe');
   expect(store.purchases).toHaveLength(1);
 });
 
@@ -94,14 +94,14 @@ test.each([
 ])('it stays open with a message when the store’s behaviour is %s', async (behavior, expectedMessage) => {
   const { store } = await openPaywall();
   store.setBehavior(behavior);
-  await pressButton('Subscribe');
+  await pressButtonAndSettle('Subscribe');
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
 });
 
 test('the approval of a pending purchase continues to the unit', async () => {
   const { store } = await openPaywall((fakeStore) => fakeStore.setBehavior('pend'));
-  await pressButton('Subscribe');
+  await pressButtonAndSettle('Subscribe');
   store.approvePendingPurchase();
   await advanceTimers(10);
   await expectPaidUnitOpen();
@@ -110,59 +110,53 @@ test('the approval of a pending purchase continues to the unit', async () => {
 test('a purchase that did not reach the server completes on a second tap without a second charge', async () => {
   const { server, store } = await openPaywall();
   server.isReachable = false;
-  await pressButton('Subscribe');
+  await pressButtonAndSettle('Subscribe');
   expect(screen.getByText(/won’t be charged twice/)).toBeOnTheScreen();
   server.isReachable = true;
-  await pressButton('Subscribe');
+  await pressButtonAndSettle('Subscribe');
   await expectPaidUnitOpen();
   expect(store.purchases).toHaveLength(1);
 });
 
 test('it waits for the paid content instead of continuing to a locked unit', async () => {
   const { server } = await openPaywall();
-  const getContent = server.handlers['GET /content'];
-  server.handlers['GET /content'] = () => {
-    throw new FixtureError(503, 'service_unavailable');
-  };
-  await pressButton('Subscribe');
-  await advanceTimers(10);
+  const restoreContentRoute = failRoute(server, 'GET /content');
+  await pressButtonAndSettle('Subscribe');
   expect(screen.getByText(/Your subscription is active, but/)).toBeOnTheScreen();
-  server.handlers['GET /content'] = getContent;
-  await pressButton('Retry');
+  restoreContentRoute();
+  await pressButtonAndSettle('Retry');
   await expectPaidUnitOpen();
 });
 
 test('Restore finds a purchase from another device', async () => {
   await openPaywall((store) => store.addRestorablePurchase());
-  await pressButton('Restore');
+  await pressButtonAndSettle('Restore');
   await expectPaidUnitOpen();
 });
 
 test('Restore says when there is nothing to restore', async () => {
   await openPaywall();
-  await pressButton('Restore');
+  await pressButtonAndSettle('Restore');
   expect(screen.getByText(/No active subscription was found/)).toBeOnTheScreen();
 });
 
 test('Restore says when the subscription belongs to another account', async () => {
   const { server } = await openPaywall((store) => store.addRestorablePurchase());
-  server.handlers[VERIFY_ROUTE] = () => {
-    throw new FixtureError(409, 'subscription_in_use');
-  };
-  await pressButton('Restore');
+  failRoute(server, VERIFY_ROUTE, 409, 'subscription_in_use');
+  await pressButtonAndSettle('Restore');
   expect(screen.getByText(/belongs to another Genba English account/)).toBeOnTheScreen();
 });
 
 test('a restore that the store cancels while offline is shown as a connection failure', async () => {
   const app = await openPaywall((store) => store.setBehavior('cancel'));
   await app.setOnline(false);
-  await pressButton('Restore');
+  await pressButtonAndSettle('Restore');
   expect(screen.getByText(/Couldn’t reach/)).toBeOnTheScreen();
 });
 
 test('Close returns to the previous screen', async () => {
   await openPaywall();
-  await pressButton('Close');
+  await pressButtonAndSettle('Close');
   expect(screen.queryByText('Genba English Premium')).toBeNull();
   expect(screen.getByText(paidUnit.title)).toBeOnTheScreen();
 });

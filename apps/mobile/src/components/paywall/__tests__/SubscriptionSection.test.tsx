@@ -1,23 +1,19 @@
+import { pressButtonAndSettle } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
-import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
+import { renderApp } from '@genba/dev/testing/renderApp';
 import { addReceiptRoute } from '@genba/dev/testing/serverRoutes';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => {}) }));
-// The section takes the place of the tabs, inside the app's real providers and navigator.
+// The section replaces the tabs, inside the app's real providers and navigator.
 jest.mock('../../../core/navigation/MainTabs', () => ({
   MainTabs: jest.requireActual('../SubscriptionSection').SubscriptionSection,
 }));
 
 function renderSection(premiumUntil = null) {
   return renderApp({ server: addReceiptRoute(createServer({ premiumUntil })) });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(10);
 }
 
 test('a subscriber sees the expiry date and no upgrade', async () => {
@@ -41,11 +37,10 @@ test('the manage link opens this platform’s store', async () => {
 
 test('an upgrade returns to the section, without the outcome of an earlier restore', async () => {
   await renderSection();
-  await pressButton('Restore Purchases');
+  await pressButtonAndSettle('Restore Purchases');
   expect(screen.getByText(/No active subscription/)).toBeOnTheScreen();
-  await pressButton('Upgrade to Premium');
-  await pressButton('Subscribe');
-  await advanceTimers(10);
+  await pressButtonAndSettle('Upgrade to Premium');
+  await pressButtonAndSettle('Subscribe');
   expect(screen.getByText(/^Active until/)).toBeOnTheScreen();
   expect(screen.queryByText(/No active subscription/)).toBeNull();
 });
@@ -53,7 +48,7 @@ test('an upgrade returns to the section, without the outcome of an earlier resto
 test('Restore Purchases confirms a restored subscription', async () => {
   const { services } = await renderSection();
   services.billing.store.addRestorablePurchase();
-  await pressButton('Restore Purchases');
+  await pressButtonAndSettle('Restore Purchases');
   expect(screen.getByText('Your purchase has been restored.')).toBeOnTheScreen();
   expect(screen.getByText(/^Active until/)).toBeOnTheScreen();
 });
@@ -61,6 +56,6 @@ test('Restore Purchases confirms a restored subscription', async () => {
 test('cancelling the store’s sign-in prompt shows no message', async () => {
   const { services } = await renderSection();
   services.billing.store.setBehavior('cancel');
-  await pressButton('Restore Purchases');
+  await pressButtonAndSettle('Restore Purchases');
   expect(screen.queryByText(/cancelled|Couldn’t reach|No active subscription/)).toBeNull();
 });

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '@genba/dev/testing/controls';
+import { advanceTimers } from '@genba/dev/testing/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
-import { openSettingsScreen, pressControl } from './settingsHelpers';
+import { openSettingsScreen } from './settingsHelpers';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => {}) }));
 
@@ -10,6 +12,13 @@ async function openWithUnsentChange() {
   await app.setOnline(false);
   await pressControl('switch', 'Daily reminder');
   return app;
+}
+
+async function signOutWithConfirmation() {
+  await pressButton('Sign out');
+  // The confirmation's button has the same name as the row, and follows it.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await advanceTimers(0);
 }
 
 test('the account’s e-mail address is shown', async () => {
@@ -27,52 +36,61 @@ test('the sync status counts unsent changes until they are sent', async () => {
 test('a failed manual sync is shown', async () => {
   const { server } = await openSettingsScreen();
   server.isReachable = false;
-  await pressControl('button', /Sync now/);
+  await pressButton(/Sync now/);
   expect(screen.getByText('Couldn’t sync')).toBeOnTheScreen();
 });
 
-test('signing out returns to Welcome and cancels the reminder', async () => {
+test('signing out returns to Welcome', async () => {
+  await openSettingsScreen();
+  await signOutWithConfirmation();
+  expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+});
+
+test('signing out cancels the reminder', async () => {
   const { services } = await openSettingsScreen();
   await pressControl('switch', 'Daily reminder');
-  await pressControl('button', 'Sign out');
-  await pressControl('button', 'Sign out');
-  expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+  await signOutWithConfirmation();
   expect(services.reminders.scheduledReminder).toBeNull();
 });
 
 test('the sign-out confirmation mentions unsent changes', async () => {
   await openWithUnsentChange();
-  await pressControl('button', 'Sign out');
+  await pressButton('Sign out');
   expect(screen.getByText(/1 change hasn’t been sent yet/)).toBeOnTheScreen();
 });
 
-test('the deletion confirmation says that the subscription continues, and links to it', async () => {
+test('the deletion confirmation says that the subscription continues', async () => {
   await openSettingsScreen();
-  await pressControl('button', 'Delete account');
+  await pressButton('Delete account');
   expect(screen.getByText(/subscription continues/)).toBeOnTheScreen();
+});
+
+test('the deletion confirmation links to the store’s subscriptions', async () => {
+  await openSettingsScreen();
+  await pressButton('Delete account');
   await pressControl('link', 'Manage subscription');
   expect(openURL).toHaveBeenCalledWith(expect.stringContaining('/account/subscriptions'));
 });
 
 test('cancelling the deletion sends no request', async () => {
   const { server } = await openSettingsScreen();
-  await pressControl('button', 'Delete account');
-  await pressControl('button', 'Cancel');
+  await pressButton('Delete account');
+  await pressButton('Cancel');
   expect(server.requests.map((request) => request.route)).not.toContain('DELETE /account');
 });
 
 test('a confirmed deletion returns to Welcome', async () => {
   await openSettingsScreen();
-  await pressControl('button', 'Delete account');
-  await pressControl('button', 'Delete permanently');
+  await pressButton('Delete account');
+  await pressButton('Delete permanently');
   expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
 });
 
 test('an offline deletion fails with a message and erases nothing', async () => {
   const { services } = await openWithUnsentChange();
   const storedKeys = await services.storage.getAllKeys();
-  await pressControl('button', 'Delete account');
-  await pressControl('button', 'Delete permanently');
+  await pressButton('Delete account');
+  await pressButton('Delete permanently');
   expect(screen.getByText(/Your account was not deleted. Couldn’t connect/)).toBeOnTheScreen();
   expect(await services.storage.getAllKeys()).toEqual(storedKeys);
 });

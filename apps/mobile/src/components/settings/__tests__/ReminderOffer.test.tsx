@@ -1,4 +1,5 @@
 import { FakeReminders } from '@genba/dev/FakeReminders';
+import { pressButton } from '@genba/dev/testing/controls';
 import { createDevice, createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers } from '@genba/dev/testing/renderApp';
 import { render, screen } from '@testing-library/react-native';
@@ -8,7 +9,6 @@ import { AppearanceProvider } from '../../../core/AppearanceProvider';
 import { ServicesContext } from '../../../hooks/useServices';
 import { ToastProvider } from '../../ui';
 import { ReminderOffer } from '../ReminderOffer';
-import { pressControl } from './settingsHelpers';
 
 const TITLE = 'Make it a daily habit';
 
@@ -29,22 +29,27 @@ async function renderOffer({ settings = {}, ...reminderFields } = {}) {
   return reminders;
 }
 
-test('accepting schedules the reminder and confirms it', async () => {
+test('accepting schedules the reminder', async () => {
   const reminders = await renderOffer();
-  await pressControl('button', 'Remind me at 20:00');
+  await pressButton('Remind me at 20:00');
   expect(reminders.scheduledReminder.time).toBe('20:00');
+});
+
+test('accepting shows a confirmation with the time', async () => {
+  await renderOffer();
+  await pressButton('Remind me at 20:00');
   expect(screen.getByText(/remind you every day at 20:00/)).toBeOnTheScreen();
 });
 
 test('refusing the system prompt shows the notice', async () => {
   await renderOffer({ promptResult: 'denied' });
-  await pressControl('button', 'Remind me at 20:00');
+  await pressButton('Remind me at 20:00');
   expect(screen.getByText('Notifications are off in system settings')).toBeOnTheScreen();
 });
 
 test('declining hides the offer without a system prompt', async () => {
   const reminders = await renderOffer();
-  await pressControl('button', 'Not now');
+  await pressButton('Not now');
   expect(screen.queryByText(TITLE)).toBeNull();
   expect(reminders.calls).toEqual([]);
 });

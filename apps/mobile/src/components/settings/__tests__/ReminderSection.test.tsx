@@ -1,8 +1,9 @@
+import { pressButton, pressControl } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
-import { openSettingsScreen, pressControl } from './settingsHelpers';
+import { openSettingsScreen } from './settingsHelpers';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 
@@ -28,22 +29,33 @@ test('turning the reminder off cancels it', async () => {
   expect(services.reminders.scheduledReminder).toBeNull();
 });
 
-test('any minute can be chosen, and is scheduled and synced', async () => {
-  const { services, server } = await openWithReminder('granted');
-  await pressControl('button', 'Time: 20:00');
-  await pressControl('radio', 'Hour: 7');
-  await pressControl('radio', 'Minute: 45');
-  await pressControl('button', 'One minute earlier');
-  await pressControl('button', 'Save');
-  expect(services.reminders.scheduledReminder.time).toBe('07:44');
-  expect(server.settings.reminderTime).toBe('07:44');
+describe('a time chosen to the minute', () => {
+  async function chooseTime() {
+    const app = await openWithReminder('granted');
+    await pressButton('Time: 20:00');
+    await pressControl('radio', 'Hour: 7');
+    await pressControl('radio', 'Minute: 45');
+    await pressButton('One minute earlier');
+    await pressButton('Save');
+    return app;
+  }
+
+  test('is scheduled', async () => {
+    const { services } = await chooseTime();
+    expect(services.reminders.scheduledReminder.time).toBe('07:44');
+  });
+
+  test('is synced', async () => {
+    const { server } = await chooseTime();
+    expect(server.settings.reminderTime).toBe('07:44');
+  });
 });
 
 test('closing the picker keeps the time', async () => {
   await openWithReminder('granted');
-  await pressControl('button', 'Time: 20:00');
+  await pressButton('Time: 20:00');
   await pressControl('radio', 'Hour: 7');
-  await pressControl('button', 'Close');
+  await pressButton('Close');
   expect(screen.getByRole('button', { name: 'Time: 20:00' })).toBeOnTheScreen();
 });
 
@@ -69,6 +81,6 @@ test('the notice disappears on return from system settings', async () => {
 
 test('a reminder from another device is scheduled once notifications are allowed', async () => {
   const { services } = await openWithReminder('undetermined');
-  await pressControl('button', 'Allow notifications');
+  await pressButton('Allow notifications');
   expect(services.reminders.scheduledReminder.time).toBe('20:00');
 });

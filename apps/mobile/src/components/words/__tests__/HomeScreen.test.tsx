@@ -1,13 +1,11 @@
-import { FixtureError, hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
 import { createServer } from '@genba/dev/testing/createDevice';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
-import { START_TIME } from '@genba/dev/testing/storeServices';
+import { failRoute } from '@genba/dev/testing/serverRoutes';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProgress } from '../../../domain/phases';
-import { formatTimestamp } from '../../../domain/time';
-
-const waitingFields = { phase: 'studying', step1Streak: 3, step2Correct: 1, lastStep2At: formatTimestamp(START_TIME) };
+import { WAITING_FIELDS } from '../../study/__tests__/studyHelpers';
 
 function renderHome(fieldsByWordIndex) {
   const progress = fieldsByWordIndex.map((fields, index) => ({ ...createProgress(hotels.words[index].id), ...fields }));
@@ -15,7 +13,7 @@ function renderHome(fieldsByWordIndex) {
 }
 
 test('the review counts the started words that can be answered now', async () => {
-  await renderHome([{ phase: 'studying' }, { phase: 'memorised' }, { phase: 'spelled' }, waitingFields]);
+  await renderHome([{ phase: 'studying' }, { phase: 'memorised' }, { phase: 'spelled' }, WAITING_FIELDS]);
   expect(screen.getByText('2 words to review')).toBeOnTheScreen();
 });
 
@@ -30,17 +28,17 @@ test('Home omits the explanation when a word has progress', async () => {
 });
 
 test('with only waiting words, Home says when the next review is', async () => {
-  await renderHome([waitingFields]);
+  await renderHome([WAITING_FIELDS]);
   expect(screen.getByText('Next review tomorrow at 8:00')).toBeOnTheScreen();
 });
 
 test('a waiting word joins the review when its time comes', async () => {
-  const { advanceClock } = await renderHome([waitingFields]);
+  const { advanceClock } = await renderHome([WAITING_FIELDS]);
   await advanceClock(20 * 3_600_000);
   expect(screen.getByText('1 word to review')).toBeOnTheScreen();
 });
 
-test('when every accessible word is spelled, Home offers what to do next', async () => {
+test('when every accessible word is spelled, Home offers the next unit', async () => {
   await renderHome(hotels.words.map(() => ({ phase: 'spelled' })));
   expect(screen.getByRole('button', { name: `Next unit: ${hotels.units[2].title}` })).toBeOnTheScreen();
 });
@@ -54,16 +52,14 @@ test('an offline launch shows the stored industry', async () => {
 
 test('an industry that is not downloaded can be retried', async () => {
   const server = createServer();
-  const handleContent = server.handlers['GET /content'];
+  let restoreContentRoute;
   const configureServices = ({ storage }) => {
     for (const key of storage.values.keys()) if (key.includes('/manifests/')) storage.values.delete(key);
-    server.handlers['GET /content'] = () => {
-      throw new FixtureError(503, 'service_unavailable');
-    };
+    restoreContentRoute = failRoute(server, 'GET /content');
   };
   await renderApp({ server, configureServices });
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
-  server.handlers['GET /content'] = handleContent;
+  restoreContentRoute();
   fireEvent.press(retryButton);
   await advanceTimers(0);
   expect(screen.getByRole('button', { name: 'Study Hotels' })).toBeOnTheScreen();

@@ -1,25 +1,21 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
+import { pressButton, pressControl } from '@genba/dev/testing/controls';
 import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const [word, otherWord] = hotels.words;
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(0);
-}
-
 async function openWordList(options) {
   const app = await renderApp(options);
-  await pressControl('Hotels word list');
+  await pressButton('Hotels word list');
   return app;
 }
 
 async function markTwoWordsAsKnown() {
-  await pressControl('Select');
-  await pressControl(word.headword, 'checkbox');
-  await pressControl(otherWord.headword, 'checkbox');
-  await pressControl('Mark 2 as known');
+  await pressButton('Select');
+  await pressControl('checkbox', word.headword);
+  await pressControl('checkbox', otherWord.headword);
+  await pressButton('Mark 2 as known');
 }
 
 test('a search matches meanings', async () => {
@@ -32,8 +28,8 @@ test('a search matches meanings', async () => {
 
 test("a word's sheet plays its audio", async () => {
   const { services } = await openWordList();
-  await pressControl(word.headword);
-  await pressControl('Play audio');
+  await pressButton(word.headword);
+  await pressButton('Play audio');
   expect(services.audioPlayer.playFile).toHaveBeenCalledWith(expect.stringContaining(word.audioUrl), 1);
 });
 
@@ -41,14 +37,14 @@ test('audio that fails to download hides the play button', async () => {
   await openWordList({
     configureServices: ({ audioCache }) => (audioCache.loadClip = () => Promise.reject(new Error('404'))),
   });
-  await pressControl(word.headword);
+  await pressButton(word.headword);
   expect(screen.queryByRole('button', { name: 'Play audio' })).toBeNull();
 });
 
 test('a word is marked as known from its sheet', async () => {
   const { server } = await openWordList();
-  await pressControl(word.headword);
-  await pressControl('I already know this word');
+  await pressButton(word.headword);
+  await pressButton('I already know this word');
   expect(server.settings.excludedWordIds).toEqual([word.id]);
 });
 
@@ -61,6 +57,6 @@ test('selected words are marked as known together', async () => {
 test('Undo returns the marked words to study', async () => {
   const { server } = await openWordList();
   await markTwoWordsAsKnown();
-  await pressControl('Undo');
+  await pressButton('Undo');
   expect(server.settings.excludedWordIds).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { FixtureError, FixtureServer } from '@genba/dev/fixtureApi/FixtureServer';
+import { failRoute } from '@genba/dev/testing/serverRoutes';
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
@@ -30,12 +31,6 @@ function createBilling({ transactions = [], products = [] } = {}) {
   return { api, server, nativeModule, billing: createStoreBilling(api) };
 }
 
-function refuseReceipts(server, status, code) {
-  server.handlers[VERIFY_ROUTE] = () => {
-    throw new FixtureError(status, code);
-  };
-}
-
 describe('getPlans', () => {
   const price = { displayPrice: '$4.99', amount: 4.99, currencyCode: 'USD' };
 
@@ -53,10 +48,15 @@ describe('getPlans', () => {
 });
 
 describe('purchase', () => {
-  test('gives the store the account id and the server the receipt', async () => {
-    const { billing, nativeModule, server } = createBilling();
-    expect(await billing.purchase('premium.yearly', 'account-id')).toEqual(VERIFIED);
+  test('gives the store the account id', async () => {
+    const { billing, nativeModule } = createBilling();
+    await billing.purchase('premium.yearly', 'account-id');
     expect(nativeModule.purchaseProduct).toHaveBeenCalledWith('premium.yearly', 'account-id');
+  });
+
+  test('has the server verify the receipt', async () => {
+    const { billing, server } = createBilling();
+    expect(await billing.purchase('premium.yearly', 'account-id')).toEqual(VERIFIED);
     const store = { ios: 'apple', android: 'google' }[Platform.OS];
     expect(server.requests[0].body).toEqual({ store, productId: 'premium.yearly', receipt: 'signed-1001' });
   });
@@ -86,14 +86,14 @@ describe('purchase', () => {
     [400, 'invalid_receipt', 'invalidReceipt'],
   ])('leaves the transaction unfinished after %s %s', async (httpStatus, code, status) => {
     const { billing, nativeModule, server } = createBilling();
-    refuseReceipts(server, httpStatus, code);
+    failRoute(server, VERIFY_ROUTE, httpStatus, code);
     expect(await billing.purchase('premium.yearly', 'account-id')).toEqual({ status });
     expect(nativeModule.finishTransaction).not.toHaveBeenCalled();
   });
 
   test('finishes a transaction that the server recorded for another account', async () => {
     const { billing, nativeModule, server } = createBilling();
-    refuseReceipts(server, 409, 'subscription_in_use');
+    failRoute(server, VERIFY_ROUTE, 409, 'subscription_in_use');
     expect(await billing.purchase('premium.yearly', 'account-id')).toEqual({ status: 'otherAccount' });
     expect(nativeModule.finishTransaction).toHaveBeenCalledWith('1001');
   });
@@ -118,10 +118,15 @@ describe('purchase', () => {
 });
 
 describe('getEntitlement', () => {
-  test('finishes every unfinished transaction without the store’s sign-in prompt', async () => {
+  test('finishes every unfinished transaction', async () => {
     const { billing, nativeModule } = createBilling({ transactions: [TRANSACTION, EXPIRED_TRANSACTION] });
     expect(await billing.getEntitlement()).toEqual(VERIFIED);
     expect(nativeModule.finishTransaction.mock.calls).toEqual([['1001'], ['1000']]);
+  });
+
+  test('does not show the store’s sign-in prompt', async () => {
+    const { billing, nativeModule } = createBilling({ transactions: [TRANSACTION] });
+    await billing.getEntitlement();
     expect(nativeModule.syncTransactions).not.toHaveBeenCalled();
   });
 

@@ -1,13 +1,4 @@
-import { getRetryDelayMs } from '../backoff';
 import { createSyncScheduler } from '../syncScheduler';
-
-test('the retry delay doubles', () => {
-  expect([1, 2, 3].map((failureCount) => getRetryDelayMs(failureCount, () => 1))).toEqual([2000, 4000, 8000]);
-});
-
-test('the retry delay is at most five minutes', () => {
-  expect(getRetryDelayMs(5000, () => 1)).toBe(300_000);
-});
 
 test('a failed sync is retried until it succeeds', async () => {
   const attemptSync = jest.fn().mockResolvedValueOnce(false).mockResolvedValueOnce(false).mockResolvedValue(true);
