@@ -43,5 +43,11 @@ function createProject(platform) {
   };
 }
 
-// On a cold cache, a worker's first test also transforms the React Native modules that it loads lazily.
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // On a cold cache, a worker's first test also transforms the React Native modules that it loads lazily.
+  testTimeout: 180_000,
+  // Each test file loads its own copy of the app. A worker whose heap reaches 1 GB needs longer to exit than the
+  // 500 ms that Jest allows, and is then reported as leaking a handle.
+  workerIdleMemoryLimit: '400MB',
+};
