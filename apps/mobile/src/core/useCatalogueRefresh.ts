@@ -1,6 +1,6 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 
-import { getContentQueryOptions, useIndustriesDownload } from '../hooks/useCatalogue';
+import { getContentQueryOptions, getIndustriesQueryOptions } from '../hooks/useCatalogue';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { selectSettings } from '../stores/learnerSelectors';
 
@@ -9,6 +9,6 @@ export function useCatalogueRefresh(): void {
   const dispatch = useAppDispatch();
   const industryIds = useAppSelector((state) => selectSettings(state).selectedIndustryIds);
   const premiumUntil = useAppSelector((state) => state.learner.premiumUntil);
-  useIndustriesDownload();
+  useQuery(getIndustriesQueryOptions(dispatch));
   useQueries({ queries: industryIds.map((industryId) => getContentQueryOptions(dispatch, industryId, premiumUntil)) });
 }

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '../../core/navigation/routes';
-import { useIndustryContent } from '../../hooks/useCatalogue';
+import { useContentDownload, useIndustryContent } from '../../hooks/useCatalogue';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsPremium } from '../../stores/learnerSelectors';
 import { EmptyState, RetryState, Screen, ScreenScrollView, Skeleton, StackHeader } from '../ui';
@@ -11,11 +12,9 @@ import { DialoguePractice } from './DialoguePractice';
 
 const BUBBLE_HEIGHT = 124;
 
-export function DialogueScreen({ route, navigation }: StackScreenProps<'Dialogue'>) {
-  const { t } = useTranslation(['dialogues', 'common']);
+export function DialogueScreen({ route }: StackScreenProps<'Dialogue'>) {
   const { industryId, dialogueId, highlightText } = route.params;
-  const { content, hasFailed, retryDownload } = useIndustryContent(industryId);
-  const isPremium = useAppSelector(selectIsPremium);
+  const { content } = useIndustryContent(industryId);
   const dialogue = content?.dialogues.find(({ id }) => id === dialogueId);
 
   if (dialogue && dialogue.lines.length > 0) {
@@ -30,25 +29,41 @@ export function DialogueScreen({ route, navigation }: StackScreenProps<'Dialogue
       </Screen>
     );
   }
-
-  function renderPlaceholder() {
-    if (content && !dialogue?.isLocked) {
-      const action = { label: t('common:actions.back'), onPress: () => navigation.goBack() };
-      return <EmptyState icon={MessagesSquare} title={t('removed')} action={action} />;
-    }
-    // After a purchase, the stored dialogue is locked until its lines are downloaded.
-    if (content && !isPremium) {
-      const action = { label: t('locked.action'), onPress: () => navigation.navigate('Paywall', {}) };
-      return <EmptyState icon={Lock} title={t('locked.title')} action={action} />;
-    }
-    if (hasFailed) return <RetryState title={t('loadFailed')} onRetry={retryDownload} />;
-    return [0, 1, 2, 3].map((index) => <Skeleton key={index} height={BUBBLE_HEIGHT} />);
-  }
-
   return (
     <Screen>
       <StackHeader title={dialogue?.title} />
-      <ScreenScrollView hasBottomInset>{renderPlaceholder()}</ScreenScrollView>
+      <ScreenScrollView hasBottomInset>
+        <MissingLines
+          industryId={industryId}
+          hasContent={content !== undefined}
+          isLocked={dialogue?.isLocked ?? false}
+        />
+      </ScreenScrollView>
     </Screen>
   );
+}
+
+interface MissingLinesProps {
+  industryId: string;
+  hasContent: boolean;
+  isLocked: boolean;
+}
+
+function MissingLines({ industryId, hasContent, isLocked }: MissingLinesProps) {
+  const { t } = useTranslation(['dialogues', 'common']);
+  const navigation = useNavigation();
+  const isPremium = useAppSelector(selectIsPremium);
+  const { hasFailed, retryDownload } = useContentDownload(industryId);
+
+  // After a purchase, the stored dialogue is locked until its lines are downloaded.
+  if (isLocked && !isPremium) {
+    const action = { label: t('locked.action'), onPress: () => navigation.navigate('Paywall', {}) };
+    return <EmptyState icon={Lock} title={t('locked.title')} action={action} />;
+  }
+  if (hasFailed) return <RetryState title={t('loadFailed')} onRetry={retryDownload} />;
+  if (hasContent && !isLocked) {
+    const action = { label: t('common:actions.back'), onPress: () => navigation.goBack() };
+    return <EmptyState icon={MessagesSquare} title={t('removed')} action={action} />;
+  }
+  return [0, 1, 2, 3].map((index) => <Skeleton key={index} height={BUBBLE_HEIGHT} />);
 }

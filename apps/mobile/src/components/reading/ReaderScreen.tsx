@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '../../core/navigation/routes';
-import { useIndustryContent } from '../../hooks/useCatalogue';
+import { useContentDownload, useIndustryContent } from '../../hooks/useCatalogue';
 import { radii } from '../../theme';
 import { EmptyState, RetryState, Screen, ScreenScrollView, Skeleton, StackHeader } from '../ui';
 import { Reader } from './Reader';
@@ -18,9 +18,8 @@ export function ReaderScreen(props: StackScreenProps<'Reader'>) {
 }
 
 function ReaderContent({ route, navigation }: StackScreenProps<'Reader'>) {
-  const { t } = useTranslation(['reading', 'common']);
   const { industryId, articleId, highlightText } = route.params;
-  const { content, hasFailed, retryDownload } = useIndustryContent(industryId);
+  const { content } = useIndustryContent(industryId);
   const [finishedReading, setFinishedReading] = useState<FinishedReading | null>(null);
   // An editor's change must not replace or remove the text in the middle of a reading.
   const storedArticle = content?.articles.find(({ id }) => id === articleId);
@@ -36,20 +35,34 @@ function ReaderContent({ route, navigation }: StackScreenProps<'Reader'>) {
     );
   }
   if (article) return <Reader article={article} highlightText={highlightText} onFinish={setFinishedReading} />;
+  return <MissingArticle industryId={industryId} hasContent={content !== undefined} onClose={navigation.goBack} />;
+}
+
+function MissingArticle({
+  industryId,
+  hasContent,
+  onClose,
+}: {
+  industryId: string;
+  hasContent: boolean;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation(['reading', 'common']);
+  const { hasFailed, retryDownload } = useContentDownload(industryId);
   return (
     <>
       <StackHeader />
       <ScreenScrollView hasBottomInset>
         {hasFailed && <RetryState title={t('reader.loadFailed')} onRetry={retryDownload} />}
-        {!hasFailed && content && (
+        {!hasFailed && hasContent && (
           <EmptyState
             icon={FileX}
             title={t('reader.removed')}
-            action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
+            action={{ label: t('common:actions.close'), onPress: onClose }}
           />
         )}
         {!hasFailed &&
-          !content &&
+          !hasContent &&
           [96, 190, 190].map((height, index) => <Skeleton key={index} height={height} radius={radii.control} />)}
       </ScreenScrollView>
     </>

@@ -1,7 +1,8 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
-import { pressByLabel } from '@genba/dev/testing/controls';
+import { pressByLabel, SETTLE_DURATION_MS } from '@genba/dev/testing/controls';
+import { advanceTimers } from '@genba/dev/testing/renderApp';
 import { renderRoute } from '@genba/dev/testing/renderRoute';
-import { stallRoute } from '@genba/dev/testing/serverRoutes';
+import { failRoute, stallRoute } from '@genba/dev/testing/serverRoutes';
 import { screen } from '@testing-library/react-native';
 
 const [dialogue] = hotels.dialogues;
@@ -25,6 +26,16 @@ test('Retry opens the dialogue once the server is reachable', async () => {
   server.handlers['GET /content'] = () => server.getContent({ industryId: hotels.industryId });
   await pressByLabel('Retry');
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('a dialogue that the stored copy lacks is not called removed when the download fails', async () => {
+  const params = { industryId: hotels.industryId, dialogueId: 'new-dialogue' };
+  const { server, setOnline } = await renderRoute('Dialogue', params);
+  await setOnline(false);
+  failRoute(server, 'GET /content');
+  await setOnline(true);
+  await advanceTimers(SETTLE_DURATION_MS);
+  expect(screen.getByText('Couldn’t load the dialogue')).toBeOnTheScreen();
 });
 
 test('a removed dialogue says so', async () => {
