@@ -34,3 +34,13 @@ require('fast-check').configureGlobal({ seed: 20270110, numRuns: 200 });
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
+
+// The native renderer gives the views of a hidden Activity `display: none`, and the test renderer does not.
+jest.mock('react', () => {
+  const React = jest.requireActual('react');
+  function Activity({ mode, children }) {
+    const style = { display: mode === 'hidden' ? 'none' : 'contents' };
+    return React.createElement('View', { style }, React.createElement(React.Activity, { mode }, children));
+  }
+  return { ...React, Activity };
+});

@@ -1,32 +1,21 @@
-import { buildQuestion, isResponseCorrect } from '../domain/questions';
+import { isResponseCorrect } from '../domain/questions';
 import {
   addAnswer,
   advanceSession,
   createSession,
-  type QuestionBuilder,
   type QuestionSource,
   type StudySession,
 } from '../domain/studySession';
 import type { StudySetup } from '../domain/studySetup';
-import { selectIndustryContent } from './catalogueSelectors';
-import { selectNow, selectToday } from './deviceSlice';
+import { selectToday } from './deviceSlice';
 import { readClock, saveState } from './deviceThunks';
-import { selectExcludedWordIds, selectWordProgress } from './learnerSelectors';
+import { selectWordProgress } from './learnerSelectors';
 import { recordAnswer, updateSettings } from './learnerThunks';
 import { preferencesChanged } from './preferencesSlice';
-import type { AppThunk, RootState } from './store';
+import { createQuestionBuilder } from './questionBuilder';
+import type { AppThunk } from './store';
 import { selectIsDailyQuizDue, selectSessionWords } from './studySessionSelectors';
 import { selectStudySession, sessionChanged } from './studySessionSlice';
-
-/** The builder reads each word again, because it can be edited, removed, locked or excluded mid-session. */
-function createQuestionBuilder(state: RootState): QuestionBuilder {
-  return ({ id, industryId }) => {
-    const industryWords = selectIndustryContent(state, industryId)?.words ?? [];
-    const word = industryWords.find((candidate) => candidate.id === id);
-    if (!word || word.isLocked || selectExcludedWordIds(state).has(id)) return null;
-    return buildQuestion(word, selectWordProgress(state, id), industryWords, selectNow(state), Math.random);
-  };
-}
 
 export function startStudySession(sessionId: string, source: QuestionSource): AppThunk {
   return (dispatch, getState) => {

@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,10 +24,17 @@ interface ChoiceButtonProps {
   status: ChoiceStatus;
   isCompact: boolean;
   isDisabled: boolean;
-  onPress: () => void;
+  onSelect: (choice: string) => void;
 }
 
-export function ChoiceButton({ choice, number, status, isCompact, isDisabled, onPress }: ChoiceButtonProps) {
+export const ChoiceButton = memo(function ChoiceButton({
+  choice,
+  number,
+  status,
+  isCompact,
+  isDisabled,
+  onSelect,
+}: ChoiceButtonProps) {
   const { t } = useTranslation('study');
   const styles = useStyles();
   const { tone, color, mark } = appearances[status];
@@ -36,7 +44,7 @@ export function ChoiceButton({ choice, number, status, isCompact, isDisabled, on
       aria-label={mark ? t(mark.labelKey, { choice }) : choice}
       disabled={isDisabled}
       hasPressHaptic={false}
-      onPress={onPress}
+      onPress={() => onSelect(choice)}
       needsOffscreenAlphaCompositing={status === 'unselected'}
       style={status === 'unselected' && styles.unselected}
       contentStyle={[styles.content, isCompact && styles.compact]}
@@ -53,7 +61,7 @@ export function ChoiceButton({ choice, number, status, isCompact, isDisabled, on
       <View style={styles.mark}>{mark && <Icon icon={mark.icon} size={MARK_SIZE} color={color} />}</View>
     </RaisedPressable>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   content: {

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { isResponseCorrect, type Question } from '../../domain/questions';
+import type { Question } from '../../domain/questions';
 import type { Answer } from '../../domain/studySession';
-import { useIsEntering } from '../../hooks/useIsEntering';
 import { spacing } from '../../theme';
-import { ScreenScrollView, TextButton } from '../ui';
-import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
+import { ChoiceList } from './ChoiceList';
 import { ChoicePrompt } from './ChoicePrompt';
+import { QuestionFrame } from './QuestionFrame';
 import { useIsShortScreen } from './useQuestionLayout';
 
 export interface QuestionProps {
@@ -18,49 +17,17 @@ export interface QuestionProps {
 }
 
 /** Steps 1 and 2. */
-export function ChoiceQuestion({ question, answer, onAnswer }: QuestionProps) {
-  const { t } = useTranslation('study');
+export const ChoiceQuestion = memo(function ChoiceQuestion({ question, answer, onAnswer }: QuestionProps) {
   const isShortScreen = useIsShortScreen();
-  const isDisabled = useIsEntering() || answer !== null;
-
-  function getChoiceStatus(choice: string): ChoiceStatus {
-    if (!answer) return 'unanswered';
-    if (isResponseCorrect(question, choice)) return 'correct';
-    return choice === answer.response ? 'wrong' : 'unselected';
-  }
-
   return (
-    <ScreenScrollView tabIndex={0} contentContainerStyle={[styles.content, isShortScreen && styles.compactContent]}>
+    <QuestionFrame contentContainerStyle={[styles.content, isShortScreen && styles.compactContent]}>
       <ChoicePrompt question={question} answer={answer} />
-      <View>
-        <View role="group" aria-label={t('session.instructions.read')} style={styles.choices}>
-          {question.choices.map((choice, index) => (
-            <ChoiceButton
-              key={choice}
-              choice={choice}
-              number={index + 1}
-              status={getChoiceStatus(choice)}
-              isCompact={isShortScreen}
-              isDisabled={isDisabled}
-              onPress={() => onAnswer(choice)}
-            />
-          ))}
-        </View>
-        <TextButton
-          label={t('session.dontKnow')}
-          color="textMuted"
-          disabled={isDisabled}
-          onPress={() => onAnswer(null)}
-          style={!isShortScreen && styles.dontKnow}
-        />
-      </View>
-    </ScreenScrollView>
+      <ChoiceList question={question} answer={answer} isCompact={isShortScreen} onAnswer={onAnswer} />
+    </QuestionFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
   compactContent: { gap: spacing.sm, paddingTop: 0 },
-  choices: { gap: spacing.sm },
-  dontKnow: { marginTop: spacing.sm },
 });

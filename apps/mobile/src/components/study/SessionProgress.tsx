@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,7 @@ import { getSessionPosition, type StudySession } from '../../domain/studySession
 import { spacing } from '../../theme';
 import { ProgressBar, Text } from '../ui';
 
-export function SessionProgress({ session }: { session: StudySession }) {
+export const SessionProgress = memo(function SessionProgress({ session }: { session: StudySession }) {
   const { t } = useTranslation('study');
   const { wordCount } = session;
   const { wordNumber, completedFraction } = getSessionPosition(session);
@@ -17,6 +18,6 @@ export function SessionProgress({ session }: { session: StudySession }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md } });

@@ -1,12 +1,12 @@
-import { useDeferredValue } from 'react';
+import { Activity, memo, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { isRequeuePending, type StudySession } from '../../domain/studySession';
-import { ENTRY_DURATION_MS } from '../../hooks/useIsEntering';
+import { advanceSession, isRequeuePending, type StudySession } from '../../domain/studySession';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppSelector, useAppStore } from '../../hooks/useStore';
+import { createQuestionBuilder } from '../../stores/questionBuilder';
 import { MAX_CONTROL_FONT_SCALE, sizes, spacing, textVariants } from '../../theme';
-import { Entrance, useBottomPadding } from '../ui';
+import { useBottomPadding } from '../ui';
 import { StorageFailureNotice } from '../words/DeviceNotices';
 import { ChoiceQuestion, type QuestionProps } from './ChoiceQuestion';
 import { FeedbackPanel } from './FeedbackPanel';
@@ -20,11 +20,14 @@ interface SessionQuestionProps {
 }
 
 /** The current question and, below it, the feedback on its answer. */
-export function SessionQuestion({ session, onAnswer, onNext }: SessionQuestionProps) {
+export const SessionQuestion = memo(function SessionQuestion({ session, onAnswer, onNext }: SessionQuestionProps) {
+  const store = useAppStore();
   const hasStorageFailure = useAppSelector((state) => state.device.hasStorageFailure);
   const { question, answer, questionNumber, queue } = session;
-  // The choice is marked in the first frame, and the panel slides in after it.
-  const paintedAnswer = useDeferredValue(answer);
+  const nextQuestion = useMemo(
+    () => session.answer && advanceSession(session, createQuestionBuilder(store.getState())).question,
+    [session, store],
+  );
   if (!question) return null;
   return (
     <>
@@ -34,15 +37,21 @@ export function SessionQuestion({ session, onAnswer, onNext }: SessionQuestionPr
         </View>
       )}
       <View style={styles.questionArea}>
-        <Entrance key={questionNumber} effect="advance" durationMs={ENTRY_DURATION_MS} style={styles.question}>
+        <Activity key={questionNumber} mode="visible">
           {question.step === 3 ? (
             <SpellingQuestion question={question} answer={answer} onAnswer={onAnswer} onPostpone={onNext} />
           ) : (
             <ChoiceQuestion question={question} answer={answer} onAnswer={onAnswer} />
           )}
-        </Entrance>
+        </Activity>
+        {/* Rendered hidden and without effects, so Next only reveals it. Step 3's field would take the focus. */}
+        {nextQuestion && nextQuestion.step !== 3 && (
+          <Activity key={questionNumber + 1} mode="hidden">
+            <ChoiceQuestion question={nextQuestion} answer={null} onAnswer={onAnswer} />
+          </Activity>
+        )}
       </View>
-      {answer && answer === paintedAnswer ? (
+      {answer ? (
         <FeedbackPanel
           question={question}
           answer={answer}
@@ -54,7 +63,7 @@ export function SessionQuestion({ session, onAnswer, onNext }: SessionQuestionPr
       )}
     </>
   );
-}
+});
 
 /** Keeps answer controls out of the area that the Next button has just left. */
 function NextButtonSpacer() {
@@ -71,5 +80,4 @@ function NextButtonSpacer() {
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   questionArea: { flex: 1, overflow: 'hidden' },
-  question: { flex: 1 },
 });

@@ -5,8 +5,9 @@ import { Platform, type ScrollView, type TextInputProps, View } from 'react-nati
 import { compareSpelling, normalizeSpelling } from '../../domain/spelling';
 import { useIsEntering } from '../../hooks/useIsEntering';
 import { createStylesHook, fontFamilies, radii, sizes, spacing, textVariants } from '../../theme';
-import { Button, ScreenScrollView, TextButton, TextField } from '../ui';
+import { Button, TextButton, TextField } from '../ui';
 import type { QuestionProps } from './ChoiceQuestion';
+import { QuestionFrame } from './QuestionFrame';
 import { SpellingPrompt } from './SpellingPrompt';
 import { SpellingText } from './SpellingText';
 
@@ -50,7 +51,7 @@ export function SpellingQuestion({
   }
 
   return (
-    <ScreenScrollView tabIndex={0} ref={scrollViewRef} onLayout={revealField} contentContainerStyle={styles.content}>
+    <QuestionFrame ref={scrollViewRef} onLayout={revealField} contentContainerStyle={styles.content}>
       <SpellingPrompt word={word} />
       {answer?.response && (
         <View style={[styles.result, answer.isCorrect ? styles.correct : styles.wrong]}>
@@ -91,7 +92,7 @@ export function SpellingQuestion({
           </View>
         </>
       )}
-    </ScreenScrollView>
+    </QuestionFrame>
   );
 }
 

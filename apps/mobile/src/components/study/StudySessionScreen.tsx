@@ -1,8 +1,9 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '../../core/navigation/routes';
+import type { StudySession } from '../../domain/studySession';
 import type { SessionSource } from '../../domain/studySetup';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectHasQuestions } from '../../stores/studySessionSelectors';
@@ -57,10 +58,16 @@ function Session({ source, onContinue, onHomePress }: SessionProps) {
   }
   return (
     <>
-      <StackHeader leadingAction="close">
-        <SessionProgress session={session} />
-      </StackHeader>
+      <SessionHeader session={session} />
       <SessionQuestion session={session} onAnswer={answerQuestion} onNext={leaveQuestion} />
     </>
   );
 }
+
+const SessionHeader = memo(function SessionHeader({ session }: { session: StudySession }) {
+  return (
+    <StackHeader leadingAction="close">
+      <SessionProgress session={session} />
+    </StackHeader>
+  );
+});

@@ -1,4 +1,4 @@
-import { useEffect, useId, useLayoutEffect } from 'react';
+import { useCallback, useDeferredValue, useEffect, useId, useLayoutEffect } from 'react';
 
 import type { QuestionSource } from '../../domain/studySession';
 import { useAudio, useStopAudioOnBlur } from '../../hooks/useAudio';
@@ -19,7 +19,11 @@ export function useStudySession(source: QuestionSource) {
   const playHaptic = useHaptics();
   const { prepareClip, stopAudio } = useAudio();
   const sessionId = useId();
-  const session = useAppSelector((state) => selectStudySession(state, sessionId));
+  const storedSession = useAppSelector((state) => selectStudySession(state, sessionId));
+  // The choices mark an answer in the first frame, and the rest of the screen follows in the background.
+  const deferredSession = useDeferredValue(storedSession);
+  const session = deferredSession?.question === storedSession?.question ? deferredSession : storedSession;
+  const questionNumber = session?.questionNumber ?? 0;
   const isOnline = useAppSelector(selectIsOnline);
   const isFinished = session?.question === null;
   const queue = session?.queue;
@@ -43,19 +47,20 @@ export function useStudySession(source: QuestionSource) {
     if (isFinished) void dispatch(requestSync());
   }, [dispatch, isFinished]);
 
-  return {
-    session,
-    isFinished,
-    getDurationSec: recorder.getDurationSec,
-    answerQuestion(response: string | null): void {
+  const answerQuestion = useCallback(
+    (response: string | null): void => {
       const answeredSession = dispatch(submitAnswer(sessionId, response));
       if (!answeredSession) return;
       playHaptic(answeredSession.answer?.isCorrect ? 'success' : 'error');
       recorder.saveEvent({ wordsStudied: Object.keys(answeredSession.resultsByWordId).length });
     },
-    leaveQuestion(): void {
-      stopAudio();
-      if (session) void dispatch(showNextQuestion(sessionId, session.questionNumber));
-    },
-  };
+    [dispatch, playHaptic, recorder, sessionId],
+  );
+
+  const leaveQuestion = useCallback((): void => {
+    stopAudio();
+    void dispatch(showNextQuestion(sessionId, questionNumber));
+  }, [dispatch, questionNumber, sessionId, stopAudio]);
+
+  return { session, isFinished, getDurationSec: recorder.getDurationSec, answerQuestion, leaveQuestion };
 }

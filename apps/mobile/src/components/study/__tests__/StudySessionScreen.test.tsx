@@ -54,6 +54,28 @@ describe('storing answers', () => {
   });
 });
 
+describe('the next question during feedback', () => {
+  async function renderFeedback() {
+    const app = await renderSession(createStudyServer([{}, {}]));
+    await pressButton(firstWord.meaningsJa[0]);
+    await waitForEntry();
+    return app;
+  }
+
+  test('is rendered but hidden', async () => {
+    await renderFeedback();
+    expect(screen.getByText(secondWord.headword, { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  test('does not play its audio before Next', async () => {
+    const { services } = await renderFeedback();
+    const listPlayedUris = () => services.audioPlayer.playFile.mock.calls.map(([uri]) => uri);
+    expect(listPlayedUris()).not.toContainEqual(expect.stringContaining(secondWord.audioUrl));
+    await leaveFeedback();
+    expect(listPlayedUris().at(-1)).toContain(secondWord.audioUrl);
+  });
+});
+
 test('Close returns to Home mid-session', async () => {
   await renderSession(createStudyServer([{}, {}]));
   await pressButton(firstWord.meaningsJa[0]);
@@ -62,15 +84,26 @@ test('Close returns to Home mid-session', async () => {
 });
 
 describe('changes during a session', () => {
+  function removeServerWord(server, { id }) {
+    server.handlers['GET /content'] = ({ params }) => ({ ...server.getContent(params), tombstones: [{ id }] });
+  }
+
   test('a removed word is skipped', async () => {
     const { server, setOnline } = await renderSession(createStudyServer([{}, {}, {}]));
     await setOnline(false);
-    server.handlers['GET /content'] = ({ params }) => ({
-      ...server.getContent(params),
-      tombstones: [{ id: secondWord.id }],
-    });
+    removeServerWord(server, secondWord);
     await setOnline(true);
     await answerCorrectly(firstWord);
+    expect(queryHeading(words[2].headword)).toBeOnTheScreen();
+  });
+
+  test('a word that is removed while the previous feedback is shown is skipped', async () => {
+    const { server, setOnline } = await renderSession(createStudyServer([{}, {}, {}]));
+    await pressButton(firstWord.meaningsJa[0]);
+    await setOnline(false);
+    removeServerWord(server, secondWord);
+    await setOnline(true);
+    await leaveFeedback();
     expect(queryHeading(words[2].headword)).toBeOnTheScreen();
   });
 

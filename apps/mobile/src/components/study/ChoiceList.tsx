@@ -1,0 +1,60 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isResponseCorrect } from '../../domain/questions';
+import { useIsEntering } from '../../hooks/useIsEntering';
+import { spacing } from '../../theme';
+import { TextButton } from '../ui';
+import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
+import type { QuestionProps } from './ChoiceQuestion';
+
+/** It marks a tapped choice at once. The others dim when `answer` arrives, which is in a later frame. */
+export function ChoiceList({ question, answer, isCompact, onAnswer }: QuestionProps & { isCompact: boolean }) {
+  const { t } = useTranslation('study');
+  const isDisabled = useIsEntering() || answer !== null;
+  const [tappedChoice, setTappedChoice] = useState<string | null>(null);
+  const response = answer ? answer.response : tappedChoice;
+
+  const selectChoice = useCallback(
+    (choice: string): void => {
+      setTappedChoice((firstChoice) => firstChoice ?? choice);
+      onAnswer(choice);
+    },
+    [onAnswer],
+  );
+
+  function getChoiceStatus(choice: string): ChoiceStatus {
+    if (!answer && response === null) return 'unanswered';
+    if (isResponseCorrect(question, choice)) return 'correct';
+    if (choice === response) return 'wrong';
+    return answer ? 'unselected' : 'unanswered';
+  }
+
+  return (
+    <View>
+      <View role="group" aria-label={t('session.instructions.read')} style={styles.choices}>
+        {question.choices.map((choice, index) => (
+          <ChoiceButton
+            key={choice}
+            choice={choice}
+            number={index + 1}
+            status={getChoiceStatus(choice)}
+            isCompact={isCompact}
+            isDisabled={isDisabled}
+            onSelect={selectChoice}
+          />
+        ))}
+      </View>
+      <TextButton
+        label={t('session.dontKnow')}
+        color="textMuted"
+        disabled={isDisabled}
+        onPress={() => onAnswer(null)}
+        style={!isCompact && styles.dontKnow}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ choices: { gap: spacing.sm }, dontKnow: { marginTop: spacing.sm } });
