@@ -1,7 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import dictionaryFixture from '../fixtureApi/fixtures/dictionary.json';
-import { pressByText } from './controls';
+import { pressByText, SETTLE_DURATION_MS } from './controls';
 import { createServer } from './createDevice';
-import { renderApp } from './renderApp';
+import { advanceTimers, renderApp } from './renderApp';
 
 /** The fixture articles, of 207 and 600 words. */
 export const SHORT_ARTICLE_TITLE = 'The First Five Minutes';
@@ -19,6 +21,26 @@ export async function renderReader({ title = SHORT_ARTICLE_TITLE, ...options } =
   const app = await renderReadingList(options);
   await pressByText(title);
   return app;
+}
+
+/** Sends the event that a device sends for a touch: its target is the token's outermost view. */
+async function touchToken(text, eventName) {
+  const [element] = screen.getAllByText(text);
+  let target = null;
+  for (let ancestor = element; ancestor.props.role !== 'group'; ancestor = ancestor.parent) {
+    target = ancestor.instance?.measureLayout ? ancestor.instance : target;
+  }
+  fireEvent(element, eventName, { target });
+  await advanceTimers(SETTLE_DURATION_MS);
+}
+
+/** Presses the first token whose text, with its punctuation, is `text`. */
+export function pressToken(text) {
+  return touchToken(text, 'press');
+}
+
+export function longPressToken(text) {
+  return touchToken(text, 'longPress');
 }
 
 /** Replaces fields of the short article in what `server` sends. */

@@ -88,10 +88,10 @@ test('the pacemaker does not reflow the text, and keeps its line in view', async
 
   await pressButton(page, 'Start pacemaker');
   await advanceClock(page, 1_500);
-  await expect(highlight.locator('..')).toHaveText('hotel');
+  await expect(highlight).toHaveText('hotel');
   expect(await listTokenBoxes()).toEqual(expectedBoxes);
 
   await advanceClock(page, 298_000);
-  await expect(highlight.locator('..')).toHaveText('to.');
+  await expect(highlight).toHaveText('to.');
   await expect(highlight).toBeInViewport();
 });

@@ -23,7 +23,8 @@ export async function openArticle(page, title = ARTICLE_TITLE) {
 
 /** The first token of the article whose text, with its punctuation, is `text`. */
 export function getToken(page, text) {
-  return page.getByRole('group').getByText(text, { exact: true }).first();
+  const hasText = new RegExp(`^${text.replaceAll('.', '\\.')}$`);
+  return page.getByRole('group').locator(':scope > *', { hasText }).first();
 }
 
 export function longPressToken(page, text) {

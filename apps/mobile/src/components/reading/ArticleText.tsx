@@ -9,9 +9,11 @@ import { useHasPainted } from '../../hooks/useHasPainted';
 import { useAppSelector } from '../../hooks/useStore';
 import { spacing } from '../../theme';
 import { ArticleHeading } from './ArticleHeading';
-import { ParagraphView, PlainParagraph, type TextGesture } from './ParagraphView';
+import { ParagraphView, PlainParagraph } from './ParagraphView';
 import type { TokenCursor } from './TokenCursor';
+import type { TextGesture } from './TokenRow';
 import { type ParagraphListRef, useArticleScroll } from './useArticleScroll';
+import { useReaderStyles } from './useReaderStyles';
 
 /** More tokens than the tallest phone shows at the smallest text size. */
 const FIRST_SCREEN_TOKEN_COUNT = 250;
@@ -39,7 +41,7 @@ export const ArticleText = memo(function ArticleText({
   initialSelection,
   onGesture,
 }: ArticleTextProps) {
-  const fontSize = useAppSelector((state) => state.preferences.readerFontSize);
+  const readerStyles = useReaderStyles(useAppSelector((state) => state.preferences.readerFontSize));
   const { revealParagraph, revealLine, setIsDragging } = useArticleScroll(listRef, paragraphs, cursor);
   const [scrollTarget, setScrollTarget] = useState<TextSelection | null>(null);
   const isInteractive = useHasPainted();
@@ -50,7 +52,7 @@ export const ArticleText = memo(function ArticleText({
     setScrollTarget(initialSelection);
   }
 
-  // The first frame is plain text, so the screen opens without waiting for a view per token.
+  // The first frame is plain text, so the screen opens without waiting for the list to measure itself.
   if (!isInteractive) {
     return (
       <View style={[styles.content, styles.firstScreen]}>
@@ -58,7 +60,7 @@ export const ArticleText = memo(function ArticleText({
         {paragraphs
           .filter(({ firstTokenIndex }) => firstTokenIndex < FIRST_SCREEN_TOKEN_COUNT)
           .map(({ text }, index) => (
-            <PlainParagraph key={index} text={text} fontSize={fontSize} />
+            <PlainParagraph key={index} text={text} styles={readerStyles} />
           ))}
       </View>
     );
@@ -77,7 +79,7 @@ export const ArticleText = memo(function ArticleText({
         <ParagraphView
           paragraph={item}
           paragraphIndex={index}
-          fontSize={fontSize}
+          styles={readerStyles}
           termIndex={termIndex}
           cursor={cursor}
           selectedRange={selection?.paragraphIndex === index ? selection : null}

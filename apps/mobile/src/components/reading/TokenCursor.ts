@@ -7,6 +7,12 @@ export class TokenCursor {
     return this.index;
   }
 
+  /** The index within the `tokenCount` tokens from `firstTokenIndex`, or null when the cursor is outside them. */
+  getRelativeIndex(firstTokenIndex: number, tokenCount: number): number | null {
+    const relativeIndex = (this.index ?? -1) - firstTokenIndex;
+    return relativeIndex >= 0 && relativeIndex < tokenCount ? relativeIndex : null;
+  }
+
   setIndex(index: number | null): void {
     if (index === this.index) return;
     this.index = index;

@@ -1,151 +1,103 @@
-import { memo, useEffect, useRef, useSyncExternalStore } from 'react';
-import { Pressable, View } from 'react-native';
+import { memo } from 'react';
+import { Text, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import type { Token } from '../../domain/tokenizer';
-import { createStylesHook, spacing, useColors } from '../../theme';
-import { Text } from '../ui';
-import type { TokenCursor } from './TokenCursor';
+import { MAX_FONT_SCALE, useColors } from '../../theme';
+import type { ReaderStyles } from './useReaderStyles';
 
-const LONG_PRESS_DELAY_MS = 400;
-const LINE_HEIGHT_RATIO = 1.7;
-export const SPACE_WIDTH_RATIO = 0.23;
-const HIGHLIGHT_OUTSET = 2;
 const UNDERLINE_WIDTH = 2;
 
-/** Where a token is within a marked range. The mark of an `inner` token extends to the next token. */
-export type RangePosition = 'inner' | 'last' | null;
+/** Where a token is within a marked range. */
+export type RangePosition = 'only' | 'first' | 'inner' | 'last' | null;
 
-export interface TokenHandlers {
-  onPress: (index: number) => void;
-  onLongPress: (index: number) => void;
-  /** Called with the token's view when it must be scrolled into view. */
-  onReveal: (view: View) => void;
-}
+export type TokenElement = View | Text;
 
 interface TokenViewProps {
   token: Token;
-  /** Within the paragraph. */
   index: number;
-  /** Within the article. */
-  articleIndex: number;
-  fontSize: number;
+  styles: ReaderStyles;
   termPosition: RangePosition;
   selectionPosition: RangePosition;
-  isScrollTarget: boolean;
-  cursor: TokenCursor;
-  handlers: TokenHandlers;
+  isCurrent: boolean;
+  /** Receives the view that is the target of a touch on this token. */
+  onMount: (index: number, element: TokenElement | null) => void;
 }
 
-/** A text view drops ordinary spaces at its edges. */
-function preserveSpaces(text: string): string {
-  return text.replace(/\s+/g, '\u00A0');
+function isRangeStart(position: RangePosition): boolean {
+  return position === 'only' || position === 'first';
 }
 
-export function getReaderTextStyle(fontSize: number) {
-  return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO), flexShrink: 1, userSelect: 'none' } as const;
+function isRangeEnd(position: RangePosition): boolean {
+  return position === 'only' || position === 'last';
 }
 
-/** One tap target. Its highlight and underline are positioned absolutely, so they never reflow the text. */
+function getHighlightTestId(isCurrent: boolean, selectionPosition: RangePosition): string | undefined {
+  if (isCurrent) return 'pacemaker-highlight';
+  return selectionPosition ? 'selection-highlight' : undefined;
+}
+
+/** One word with its punctuation. A screen holds hundreds, so it has no hooks, and is one view unless it is a term. */
 export const TokenView = memo(function TokenView({
   token,
   index,
-  articleIndex,
-  fontSize,
+  styles,
   termPosition,
   selectionPosition,
-  isScrollTarget,
-  cursor,
-  handlers,
+  isCurrent,
+  onMount,
 }: TokenViewProps) {
-  const styles = useStyles();
-  const viewRef = useRef<View>(null);
-  const isCurrent = useSyncExternalStore(cursor.subscribe, () => cursor.getIndex() === articleIndex);
+  const prefix = token.prefix.trimStart();
+  const suffix = token.suffix.trimEnd();
+  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, style: [styles.text, isCurrent && styles.currentText] };
+  const targetProps = {
+    ref: (element: TokenElement | null) => onMount(index, element),
+    testID: getHighlightTestId(isCurrent, selectionPosition),
+  };
+  const targetStyle = [
+    styles.token,
+    selectionPosition && styles.selected,
+    isCurrent && styles.current,
+    (isCurrent || isRangeStart(selectionPosition)) && styles.highlightStart,
+    (isCurrent || isRangeEnd(selectionPosition)) && styles.highlightEnd,
+  ];
 
-  useEffect(() => {
-    if ((isCurrent || isScrollTarget) && viewRef.current) handlers.onReveal(viewRef.current);
-  }, [handlers, isCurrent, isScrollTarget]);
-
-  const prefix = preserveSpaces(token.prefix);
-  const suffix = preserveSpaces(token.suffix);
-  const highlightRight = (/\s$/.test(suffix) ? SPACE_WIDTH_RATIO * fontSize : 0) - HIGHLIGHT_OUTSET;
-  const renderText = (text: string) =>
-    text !== '' && (
-      <Text variant="serifBody" color={isCurrent ? 'onAccent' : 'text'} style={getReaderTextStyle(fontSize)}>
-        {text}
+  if (!termPosition) {
+    return (
+      <Text {...textProps} {...targetProps} style={[textProps.style, targetStyle]}>
+        {prefix + token.word + suffix}
       </Text>
     );
-
+  }
   return (
-    <Pressable
-      ref={viewRef}
-      accessible={false}
-      focusable={false}
-      tabIndex={-1}
-      delayLongPress={LONG_PRESS_DELAY_MS}
-      onPress={() => handlers.onPress(index)}
-      onLongPress={() => handlers.onLongPress(index)}
-      style={styles.token}
-    >
-      {selectionPosition && (
-        <View
-          testID="selection-highlight"
-          style={[styles.highlight, selectionPosition === 'last' && { right: highlightRight }]}
-        />
-      )}
-      {isCurrent && (
-        <View testID="pacemaker-highlight" style={[styles.highlight, styles.current, { right: highlightRight }]} />
-      )}
-      {termPosition ? (
-        <>
-          {renderText(prefix)}
-          <View testID="term" style={styles.term}>
-            {renderText(termPosition === 'inner' ? token.word + suffix : token.word)}
-            <Underline />
-          </View>
-          {termPosition === 'last' && renderText(suffix)}
-        </>
-      ) : (
-        renderText(prefix + token.word + suffix)
-      )}
-    </Pressable>
+    <View {...targetProps} collapsable={false} style={[targetStyle, styles.termToken]}>
+      {prefix !== '' && <Text {...textProps}>{prefix}</Text>}
+      <View testID="term" style={styles.term}>
+        <Text {...textProps}>{token.word}</Text>
+        <View style={[styles.underline, !isRangeEnd(termPosition) && styles.joinedUnderline]}>
+          <DottedLine />
+        </View>
+      </View>
+      {suffix !== '' && <Text {...textProps}>{suffix}</Text>}
+    </View>
   );
 });
 
-/** Drawn, because a dotted text decoration differs between platforms and cannot be offset. */
-function Underline() {
-  const styles = useStyles();
+/** Drawn, because Android has no dotted or coloured text decoration. */
+const DottedLine = memo(function DottedLine() {
   const colors = useColors();
   return (
-    <View style={styles.underline}>
-      <Svg aria-hidden width="100%" height={UNDERLINE_WIDTH}>
-        <Line
-          x1={1}
-          x2="100%"
-          y1={1}
-          y2={1}
-          stroke={colors.accentShadow}
-          strokeWidth={UNDERLINE_WIDTH}
-          strokeLinecap="round"
-          strokeDasharray={[0.1, 2 * UNDERLINE_WIDTH]}
-        />
-      </Svg>
-    </View>
+    <Svg aria-hidden width="100%" height={UNDERLINE_WIDTH}>
+      <Line
+        x1={1}
+        x2="100%"
+        y1={1}
+        y2={1}
+        stroke={colors.accentShadow}
+        strokeWidth={UNDERLINE_WIDTH}
+        strokeLinecap="round"
+        strokeDasharray={[0.1, 2 * UNDERLINE_WIDTH]}
+      />
+    </Svg>
   );
-}
-
-const useStyles = createStylesHook((colors) => ({
-  token: { flexDirection: 'row', maxWidth: '100%' },
-  term: { flexShrink: 1 },
-  underline: { position: 'absolute', left: 0, right: 0, bottom: '9%', pointerEvents: 'none' },
-  highlight: {
-    position: 'absolute',
-    top: '8%',
-    bottom: '6%',
-    left: -HIGHLIGHT_OUTSET,
-    right: -HIGHLIGHT_OUTSET,
-    borderRadius: spacing.xs,
-    backgroundColor: colors.brandTint,
-  },
-  current: { backgroundColor: colors.accent },
-}));
+});

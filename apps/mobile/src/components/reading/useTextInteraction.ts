@@ -13,7 +13,7 @@ import { selectIsBookmarked } from '../../stores/learnerSelectors';
 import { deleteBookmark, saveBookmark } from '../../stores/learnerThunks';
 import { useToast } from '../ui';
 import { buildArticleBookmarkDraft } from './articleBookmarks';
-import type { TextGesture } from './ParagraphView';
+import type { TextGesture } from './TokenRow';
 
 type OpenSheet =
   | { name: 'dictionary' | 'wordPicker'; selection: TextSelection }

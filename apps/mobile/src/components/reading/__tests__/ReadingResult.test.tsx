@@ -1,6 +1,6 @@
 import { pressByLabel, pressByText } from '@genba/dev/testing/controls';
 import { advanceTimers } from '@genba/dev/testing/renderApp';
-import { LONG_ARTICLE_TITLE, renderReader } from '@genba/dev/testing/renderReader';
+import { LONG_ARTICLE_TITLE, pressToken, renderReader } from '@genba/dev/testing/renderReader';
 import { screen } from '@testing-library/react-native';
 
 async function finishAfter(app, durationSec) {
@@ -42,7 +42,7 @@ test.each([
 
 test.each([
   ['in the background', (app) => app.setAppState('background'), (app) => app.setAppState('active')],
-  ['in the Dictionary Sheet', () => pressByText('traveled'), () => pressByLabel('Close')],
+  ['in the Dictionary Sheet', () => pressToken('traveled'), () => pressByLabel('Close')],
 ])('time %s is not reading time', async (_name, pause, resume) => {
   const app = await renderReader();
   await app.advanceClock(30_000);
@@ -69,9 +69,9 @@ test('leaving without Finish stores study time and no reading speed', async () =
 
 test('a word that was looked up twice has one Bookmark button in the result', async () => {
   const app = await renderReader();
-  await pressByText('traveled');
+  await pressToken('traveled');
   await pressByLabel('Close');
-  await pressByText('traveled');
+  await pressToken('traveled');
   await pressByLabel('Close');
   await finishAfter(app, 60);
   await pressByLabel('Bookmark');
