@@ -2,8 +2,6 @@ import { useFonts } from 'expo-font';
 import { hideAsync as hideSplashScreen, preventAutoHideAsync as holdSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -29,23 +27,22 @@ interface AppProps {
   overlay?: ReactNode;
 }
 
+/** It has no gesture root, so that a launch does not load that library: each screen with a gesture has its own. */
 export function App({ services, overlay }: AppProps) {
   const [store] = useState(() => createAppStore(services));
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesContext value={services}>
-          <StoreProvider store={store}>
-            <AppearanceProvider>
-              <ToastProvider>
-                <AppContent />
-                {overlay}
-              </ToastProvider>
-            </AppearanceProvider>
-          </StoreProvider>
-        </ServicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ServicesContext value={services}>
+        <StoreProvider store={store}>
+          <AppearanceProvider>
+            <ToastProvider>
+              <AppContent />
+              {overlay}
+            </ToastProvider>
+          </AppearanceProvider>
+        </StoreProvider>
+      </ServicesContext>
+    </SafeAreaProvider>
   );
 }
 
@@ -75,5 +72,3 @@ function AppContent() {
     </ErrorBoundary>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -8,6 +8,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { useAudioPrefetch } from './useAudioPrefetch';
 import { useCatalogueRefresh } from './useCatalogueRefresh';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
+import { useLibraryPreload } from './useLibraryPreload';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useSyncTriggers } from './useSyncTriggers';
 
@@ -46,5 +47,6 @@ function BackgroundTasks() {
   useAudioPrefetch();
   useEntitlementRefresh();
   useLiveUpdates();
+  useLibraryPreload();
   return null;
 }

@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { BOOKMARK_FILTERS, type BookmarkFilter, filterBookmarks } from '../../domain/bookmarkFilter';
 import { useAppDispatch, useFocusedSelector } from '../../hooks/useStore';
@@ -49,57 +50,59 @@ export function BookmarksScreen() {
   }
 
   return (
-    <Screen>
-      <TabHeader title={t('common:tabs.Bookmarks')}>
-        {hasBookmarks && (
-          <IconButton
-            icon={query === null ? Search : X}
-            label={t(query === null ? 'search' : 'closeSearch')}
-            onPress={() => setQuery(query === null ? '' : null)}
-          />
-        )}
-      </TabHeader>
-      {hasBookmarks && (
-        <View style={styles.controls}>
-          <StorageFailureNotice />
-          {query !== null && <SearchField label={t('search')} value={query} onChangeText={setQuery} autoFocus />}
-          <SegmentedControl
-            label={t('filterLabel')}
-            options={BOOKMARK_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        </View>
-      )}
-      {visibleBookmarks.length > 0 ? (
-        <BookmarkList
-          key={filter}
-          bookmarks={visibleBookmarks}
-          onEditNote={setEditedBookmark}
-          onDelete={deleteWithUndo}
-        />
-      ) : (
-        <ScreenScrollView>
-          {hasBookmarks ? (
-            <EmptyState
-              icon={SearchX}
-              title={t('noMatch')}
-              action={{ label: t('showAll'), onPress: showAllBookmarks }}
-            />
-          ) : (
-            <EmptyState
-              icon={BookmarkIcon}
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={{ label: t('empty.action'), onPress: () => navigation.navigate('Main', { screen: 'Reading' }) }}
+    <GestureHandlerRootView>
+      <Screen>
+        <TabHeader title={t('common:tabs.Bookmarks')}>
+          {hasBookmarks && (
+            <IconButton
+              icon={query === null ? Search : X}
+              label={t(query === null ? 'search' : 'closeSearch')}
+              onPress={() => setQuery(query === null ? '' : null)}
             />
           )}
-        </ScreenScrollView>
-      )}
-      {editedBookmark && (
-        <NoteSheet bookmark={editedBookmark} onDelete={deleteWithUndo} onClose={() => setEditedBookmark(null)} />
-      )}
-    </Screen>
+        </TabHeader>
+        {hasBookmarks && (
+          <View style={styles.controls}>
+            <StorageFailureNotice />
+            {query !== null && <SearchField label={t('search')} value={query} onChangeText={setQuery} autoFocus />}
+            <SegmentedControl
+              label={t('filterLabel')}
+              options={BOOKMARK_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </View>
+        )}
+        {visibleBookmarks.length > 0 ? (
+          <BookmarkList
+            key={filter}
+            bookmarks={visibleBookmarks}
+            onEditNote={setEditedBookmark}
+            onDelete={deleteWithUndo}
+          />
+        ) : (
+          <ScreenScrollView>
+            {hasBookmarks ? (
+              <EmptyState
+                icon={SearchX}
+                title={t('noMatch')}
+                action={{ label: t('showAll'), onPress: showAllBookmarks }}
+              />
+            ) : (
+              <EmptyState
+                icon={BookmarkIcon}
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={{ label: t('empty.action'), onPress: () => navigation.navigate('Main', { screen: 'Reading' }) }}
+              />
+            )}
+          </ScreenScrollView>
+        )}
+        {editedBookmark && (
+          <NoteSheet bookmark={editedBookmark} onDelete={deleteWithUndo} onClose={() => setEditedBookmark(null)} />
+        )}
+      </Screen>
+    </GestureHandlerRootView>
   );
 }
 

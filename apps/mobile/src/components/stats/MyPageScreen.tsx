@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { buildPeriodStats, type Period, type StudyHistory } from '../../domain/dailyStats';
 import { METRICS } from '../../domain/metricSeries';
@@ -25,26 +26,28 @@ export function MyPageScreen() {
   useScrollToTop(scrollRef);
 
   return (
-    <Screen>
-      <TabHeader title={t('common:tabs.MyPage')}>
-        <IconButton icon={Settings} label={t('settings:title')} onPress={() => navigation.navigate('Settings')} />
-      </TabHeader>
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        <PhaseCard />
-        {hasHistory ? (
-          <MetricCharts history={history} />
-        ) : (
-          <Card style={styles.emptyCard}>
-            <EmptyState
-              icon={ChartColumn}
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={{ label: t('empty.action'), onPress: () => navigation.navigate('Main', { screen: 'Words' }) }}
-            />
-          </Card>
-        )}
-      </ScrollView>
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen>
+        <TabHeader title={t('common:tabs.MyPage')}>
+          <IconButton icon={Settings} label={t('settings:title')} onPress={() => navigation.navigate('Settings')} />
+        </TabHeader>
+        <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+          <PhaseCard />
+          {hasHistory ? (
+            <MetricCharts history={history} />
+          ) : (
+            <Card style={styles.emptyCard}>
+              <EmptyState
+                icon={ChartColumn}
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={{ label: t('empty.action'), onPress: () => navigation.navigate('Main', { screen: 'Words' }) }}
+              />
+            </Card>
+          )}
+        </ScrollView>
+      </Screen>
+    </GestureHandlerRootView>
   );
 }
 

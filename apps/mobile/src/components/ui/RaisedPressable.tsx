@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { type ReactNode, useState } from 'react';
+import { Animated, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useHaptics } from '../../hooks/useHaptics';
 import { type ColorName, durations, radii, sizes, useColors } from '../../theme';
@@ -38,9 +37,18 @@ export function RaisedPressable({
   const colors = useColors();
   const playHaptic = useHaptics();
   const { fill, border, shadow } = tones[tone];
+  const [pressOffset] = useState(() => new Animated.Value(0));
+
+  // The native driver moves the control without a render, even while JavaScript is busy with its press.
+  function animateOffset(toValue: number): void {
+    Animated.timing(pressOffset, { toValue, duration: durations.press, useNativeDriver: true }).start();
+  }
+
   return (
     <Pressable
       role="button"
+      onPressIn={() => animateOffset(sizes.buttonShadow)}
+      onPressOut={() => animateOffset(0)}
       onPress={() => {
         if (hasPressHaptic) playHaptic('press');
         onPress();
@@ -48,26 +56,16 @@ export function RaisedPressable({
       style={[styles.container, style]}
       {...props}
     >
-      {({ pressed }) => (
-        <>
-          <View style={[styles.shadow, { backgroundColor: colors[shadow] }]} />
-          <Animated.View
-            style={[
-              styles.content,
-              contentStyle,
-              {
-                backgroundColor: colors[fill],
-                borderColor: colors[border],
-                transform: [{ translateY: pressed ? sizes.buttonShadow : 0 }],
-                transitionProperty: 'transform',
-                transitionDuration: durations.press,
-              },
-            ]}
-          >
-            {children}
-          </Animated.View>
-        </>
-      )}
+      <View style={[styles.shadow, { backgroundColor: colors[shadow] }]} />
+      <Animated.View
+        style={[
+          styles.content,
+          contentStyle,
+          { backgroundColor: colors[fill], borderColor: colors[border], transform: [{ translateY: pressOffset }] },
+        ]}
+      >
+        {children}
+      </Animated.View>
     </Pressable>
   );
 }

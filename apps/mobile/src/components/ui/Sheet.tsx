@@ -41,7 +41,7 @@ export function Sheet({ label, onClose, children, footer }: SheetProps) {
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      {/* On Android a modal is a separate window, which needs its own gesture root. */}
+      {/* On Android a modal is a separate window, which no screen's gesture root covers. */}
       <GestureHandlerRootView style={styles.fill}>
         <Entrance effect="fade" style={[StyleSheet.absoluteFill, styles.scrim]}>
           <Pressable role="button" aria-label={t('actions.close')} onPress={onClose} style={styles.fill} />

@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { IndustryContent } from '../../domain/content';
 import { countPhases, getPhase, type PhaseCounts, PHASES } from '../../domain/phases';
 import { useIndustryContent } from '../../hooks/useCatalogue';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { getIndustryName, useLanguage } from '../../hooks/useLanguage';
 import { useFocusedSelector } from '../../hooks/useStore';
 import { selectExcludedWordIds, selectProgressByWordId } from '../../stores/learnerSelectors';
@@ -21,6 +22,8 @@ import { useIsStacked } from './useIsStacked';
 /** The height at the default text size, for skeletons. */
 export const INDUSTRY_CARD_HEIGHT = 208;
 
+/** About as many as fit the card's width. */
+const FIRST_FRAME_CHIP_COUNT = 4;
 const NO_BREAK_SPACE = '\u00a0';
 
 export const IndustryCard = memo(function IndustryCard({ industry }: { industry: Industry }) {
@@ -96,23 +99,31 @@ function LoadedIndustryCard({
           onUnitPress={openUnit}
         />
       )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.unitScroller}
-        contentContainerStyle={styles.units}
-      >
-        {content.units.map((unit) => (
-          <Chip
-            key={unit.id}
-            label={unit.title}
-            aria-label={unit.isLocked ? t('home.lockedUnit', { title: unit.title }) : unit.title}
-            icon={unit.isLocked ? Lock : undefined}
-            onPress={() => openUnit(unit)}
-          />
-        ))}
-      </ScrollView>
+      <UnitChips units={content.units} onUnitPress={openUnit} />
     </Card>
+  );
+}
+
+function UnitChips({ units, onUnitPress }: { units: readonly Unit[]; onUnitPress: (unit: Unit) => void }) {
+  const { t } = useTranslation('words');
+  const mountedUnits = useHasPainted() ? units : units.slice(0, FIRST_FRAME_CHIP_COUNT);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.unitScroller}
+      contentContainerStyle={styles.units}
+    >
+      {mountedUnits.map((unit) => (
+        <Chip
+          key={unit.id}
+          label={unit.title}
+          aria-label={unit.isLocked ? t('home.lockedUnit', { title: unit.title }) : unit.title}
+          icon={unit.isLocked ? Lock : undefined}
+          onPress={() => onUnitPress(unit)}
+        />
+      ))}
+    </ScrollView>
   );
 }
 

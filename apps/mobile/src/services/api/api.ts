@@ -13,7 +13,7 @@ import type {
   SyncResponse,
   VerifyReceiptRequest,
 } from '@genba/api-types';
-import { type AxiosAdapter, type AxiosRequestConfig, create as createHttpClient } from 'axios';
+import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 
 import { type ApiError, toApiError } from './apiError';
 
@@ -29,14 +29,15 @@ export type Api = ReturnType<typeof createApi>;
 
 /** Every method rejects with an `ApiError`. `adapter` replaces the HTTP transport. */
 export function createApi(baseUrl: string, adapter?: AxiosAdapter) {
-  const client = createHttpClient({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
+  const origin = baseUrl.replace(/\/$/, '');
   let currentSession: ApiSession | null = null;
 
   async function sendRequest<Response>(config: AxiosRequestConfig): Promise<Response> {
     const session = currentSession;
     try {
       const headers = session ? { Authorization: `Bearer ${session.token}` } : {};
-      return (await client.request<Response>({ ...config, headers })).data;
+      const defaults = { baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter };
+      return (await axios.request<Response>({ ...defaults, ...config, headers })).data;
     } catch (cause) {
       const error = toApiError(cause);
       const isSessionInvalid = error.code === 'unauthorized' || error.code === 'account_deleted';
@@ -55,7 +56,7 @@ export function createApi(baseUrl: string, adapter?: AxiosAdapter) {
     },
     getToken: (): string | null => currentSession?.token ?? null,
     /** Returns the absolute URL of a server-relative `path`, such as an audio URL. */
-    resolveUrl: (path: string): string => client.getUri({ url: path }),
+    resolveUrl: (path: string): string => `${origin}${path}`,
 
     signUp: (request: SignupRequest) => sendPost<AuthResponse>('/auth/signup', request),
     logIn: (request: LoginRequest) => sendPost<AuthResponse>('/auth/login', request),
