@@ -2,6 +2,7 @@ import { openTab, pressButton, signIn } from '../support/devices';
 import { buildProgress, createLearner } from '../support/learners';
 import { getToken, openArticle } from '../support/reader';
 import { CONTENT_URL_PATTERN, overrideContent, suspendRequests } from '../support/requests';
+import { openRoute } from '../support/routes';
 import { defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('First sync', async ({ page, t, captureScreen }) => {
@@ -74,6 +75,44 @@ defineScreenshots('Tabs without content', async ({ page, t, captureScreen }) => 
   abortRequests();
   await page.getByRole('button', { name: t('actions.retry') }).waitFor();
   await captureScreen('my-page-retry');
+});
+
+defineScreenshots('Pushed screens without content', async ({ page, t, captureScreen }) => {
+  const learner = await createLearner();
+  const [{ industryId }] = learner.content.words;
+  await page.route(CONTENT_URL_PATTERN, (route) => route.abort());
+  await signIn(page, learner);
+  const routes = {
+    'word-list': ['WordList', { industryId }],
+    'study-setup': ['StudySetup', { industryId }],
+    dialogue: ['Dialogue', { industryId, dialogueId: learner.content.dialogues[0].id }],
+    reader: ['Reader', { industryId, articleId: learner.content.articles[0].id }],
+  };
+  for (const [name, [routeName, params]] of Object.entries(routes)) {
+    await page.getByRole('button', { name: t('actions.retry') }).waitFor();
+    const abortRequests = await suspendRequests(page, CONTENT_URL_PATTERN);
+    await openRoute(page, routeName, params);
+    await captureScreen(`${name}-loading`);
+
+    abortRequests();
+    await page.getByRole('button', { name: t('actions.retry') }).waitFor();
+    await captureScreen(`${name}-retry`);
+    await pressButton(page, t('actions.back'));
+  }
+});
+
+defineScreenshots('Removed article and locked dialogue', async ({ page, t, captureScreen }) => {
+  const learner = await createLearner();
+  const { id: dialogueId, industryId } = learner.content.dialogues.find(({ isLocked }) => isLocked);
+  await signIn(page, learner);
+  await openRoute(page, 'Reader', { industryId, articleId: crypto.randomUUID() });
+  await page.getByText(t('reading:reader.removed')).waitFor();
+  await captureScreen('reader-removed');
+
+  await pressButton(page, t('actions.back'));
+  await openRoute(page, 'Dialogue', { industryId, dialogueId });
+  await page.getByText(t('dialogues:locked.title')).waitFor();
+  await captureScreen('dialogue-locked');
 });
 
 defineScreenshots('Industry Picker without industries', async ({ page, t, captureScreen }) => {
