@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* A phone keeps a covered screen laid out. At `display: none` its rows measure 0, so its list mounts them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       /* A desktop window shows the app at a phone's width. The transform makes modals fit it too. */
       @media (min-width: 600px) {
         html {
