@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { cubicBezier } from 'react-native-reanimated';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { cubicBezier, useAnimatedStyle } from 'react-native-reanimated';
 import { VictoryBar, VictoryPie } from 'victory-native';
 
 /** The pause before each library, which leaves the JavaScript thread free for taps. */
@@ -9,8 +10,8 @@ const LOAD_INTERVAL_MS = 100;
 
 /** The bundler evaluates a module when one of its exports is first read, which each of these functions does. */
 const libraryLoaders = [
-  () => [Animated.View, cubicBezier],
-  () => GestureHandlerRootView,
+  () => [Animated.View, cubicBezier, useAnimatedStyle],
+  () => [GestureHandlerRootView, GestureDetector, Swipeable],
   () => FlashList,
   () => [VictoryPie, VictoryBar],
 ];

@@ -2,6 +2,7 @@ import type { Article, StudyEvent } from '@genba/api-types';
 
 import { getEventWpm } from './readingSpeed';
 import { findTerms, type TermIndex } from './terms';
+import { compareTimestamps } from './time';
 import { splitTokens } from './tokenizer';
 
 /** The speed assumed for a learner who has no counted reading yet. */
@@ -13,7 +14,7 @@ export type LastWpmByArticleId = ReadonlyMap<string, number | null>;
 export function getLastWpmByArticleId(events: readonly StudyEvent[]): LastWpmByArticleId {
   const finishedEvents = events
     .filter((event) => event.kind === 'reading' && event.readingSec !== null)
-    .sort((left, right) => Date.parse(left.startedAt) - Date.parse(right.startedAt));
+    .sort((left, right) => compareTimestamps(left.startedAt, right.startedAt));
   const lastWpms = new Map<string, number | null>();
   for (const event of finishedEvents) {
     if (event.sourceId) lastWpms.set(event.sourceId, getEventWpm(event) ?? lastWpms.get(event.sourceId) ?? null);
@@ -27,7 +28,7 @@ export function sortArticles(articles: readonly Article[], lastWpms: LastWpmByAr
     (left, right) =>
       Number(lastWpms.has(left.id)) - Number(lastWpms.has(right.id)) ||
       left.level - right.level ||
-      Date.parse(right.publishedAt) - Date.parse(left.publishedAt),
+      compareTimestamps(right.publishedAt, left.publishedAt),
   );
 }
 

@@ -30,3 +30,9 @@ export function formatLocalTime(time: number, utcOffsetMinutes: number): string 
   const hoursAndMinutes = formatTimestamp(time + utcOffsetMinutes * millisecondsInMinute).slice(11, 16);
   return hoursAndMinutes.replace(/^0/, '');
 }
+
+/** Orders timestamps from earliest to latest. The app and the server write one format, so none needs parsing. */
+export function compareTimestamps(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}

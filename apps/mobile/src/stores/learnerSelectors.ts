@@ -4,6 +4,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { countQueuedChanges } from '../domain/learnerData';
 import { type Collection, mergeRow, mergeRows, type RowsById, type RowTypes } from '../domain/learnerRows';
 import type { ProgressByWordId } from '../domain/phases';
+import { compareTimestamps } from '../domain/time';
 import type { RootState } from './rootReducer';
 
 /** Returns one row as the learner sees it, in constant time. */
@@ -38,7 +39,7 @@ export const selectStudyEvents = createSelector([createTableSelector('events')],
 export const selectBookmarks = createSelector([createTableSelector('bookmarks')], (bookmarks) =>
   Object.values(bookmarks)
     .filter((bookmark) => !bookmark.deletedAt)
-    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt)),
+    .sort((left, right) => compareTimestamps(right.createdAt, left.createdAt)),
 );
 
 export function selectIsBookmarked(state: RootState, bookmarkId: string): boolean {

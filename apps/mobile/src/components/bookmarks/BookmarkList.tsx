@@ -1,10 +1,11 @@
 import type { Bookmark } from '@genba/api-types';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
+import { VirtualList } from '../ui';
 import { BookmarkRow } from './BookmarkRow';
 import { useOpenSource } from './useOpenSource';
 
@@ -15,7 +16,7 @@ interface BookmarkListProps {
 }
 
 /** At most one row shows its Delete button. */
-export function BookmarkList({ bookmarks, onEditNote, onDelete }: BookmarkListProps) {
+export const BookmarkList = memo(function BookmarkList({ bookmarks, onEditNote, onDelete }: BookmarkListProps) {
   const { pendingId, openSource } = useOpenSource();
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const listRef = useRef<FlashListRef<Bookmark>>(null);
@@ -35,13 +36,10 @@ export function BookmarkList({ bookmarks, onEditNote, onDelete }: BookmarkListPr
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={bookmarks}
       keyExtractor={(bookmark) => bookmark.id}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       onScrollBeginDrag={() => setSwipedId(null)}
       contentContainerStyle={styles.list}
       renderItem={({ item }) => (
@@ -57,6 +55,6 @@ export function BookmarkList({ bookmarks, onEditNote, onDelete }: BookmarkListPr
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ list: { paddingBottom: spacing.xs } });

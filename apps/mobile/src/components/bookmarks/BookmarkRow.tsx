@@ -68,6 +68,7 @@ export const BookmarkRow = memo(function BookmarkRow({
       childrenContainerStyle={styles.row}
     >
       <TouchableCard
+        testID="bookmark-row"
         aria-busy={isPending}
         accessibilityHint={t('openHint')}
         accessibilityActions={[{ name: 'delete', label: t('delete') }]}

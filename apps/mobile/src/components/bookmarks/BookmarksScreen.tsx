@@ -38,9 +38,10 @@ export function BookmarksScreen() {
   const [query, setQuery] = useState<string | null>(null);
   const [editedBookmark, setEditedBookmark] = useState<Bookmark | null>(null);
   const deferredQuery = useDeferredValue(query ?? '');
+  const deferredFilter = useDeferredValue(filter);
   const visibleBookmarks = useMemo(
-    () => filterBookmarks(bookmarks, filter, deferredQuery),
-    [bookmarks, deferredQuery, filter],
+    () => filterBookmarks(bookmarks, deferredFilter, deferredQuery),
+    [bookmarks, deferredFilter, deferredQuery],
   );
   const hasBookmarks = bookmarks.length > 0;
 
@@ -75,7 +76,7 @@ export function BookmarksScreen() {
         )}
         {visibleBookmarks.length > 0 ? (
           <BookmarkList
-            key={filter}
+            key={deferredFilter}
             bookmarks={visibleBookmarks}
             onEditNote={setEditedBookmark}
             onDelete={deleteWithUndo}

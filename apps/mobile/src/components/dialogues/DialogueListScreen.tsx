@@ -53,7 +53,8 @@ function DialogueList({ industryId }: { industryId: string }) {
       ref={listRef}
       data={content.dialogues}
       extraData={practisedIds}
-      initialNumToRender={5}
+      initialNumToRender={4}
+      windowSize={5}
       contentContainerStyle={styles.list}
       renderItem={({ item, index }) => (
         <DialogueCard dialogue={item} sceneNumber={index + 1} isPractised={practisedIds.has(item.id)} />

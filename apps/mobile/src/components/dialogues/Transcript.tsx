@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { isLearnerLine, isLineHidden, isRunning, listSpeakers } from '../../domain/dialoguePlayback';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { spacing } from '../../theme';
 import { Icon, SectionLabel, SegmentedControl, Text } from '../ui';
 import { FinishedCard } from './FinishedCard';
 import { LineBubble } from './LineBubble';
 import type { DialoguePlayback } from './useDialoguePlayback';
 import { useFollowScroll } from './useFollowScroll';
+
+/** About as many as fill the screen. */
+const FIRST_FRAME_LINE_COUNT = 5;
 
 /** The scene and the lines of a dialogue. It keeps the current line in view. */
 export function Transcript({ dialogue, playback }: { dialogue: Dialogue; playback: DialoguePlayback }) {
@@ -20,6 +24,7 @@ export function Transcript({ dialogue, playback }: { dialogue: Dialogue; playbac
   const isFinished = state.stage === 'finished';
   const isAtStart = state.stage === 'paused' && state.lineIndex === 0 && !state.isRevealed;
   const followedLineIndex = isFinished || isAtStart ? null : state.lineIndex;
+  const mountedLineCount = useHasPainted() ? lines.length : state.lineIndex + FIRST_FRAME_LINE_COUNT;
   const { contentRef, targetRef, scrollProps } = useFollowScroll(
     [state.mode, followedLineIndex, isFinished, isRunning(state), state.isRevealed].join(),
   );
@@ -48,7 +53,7 @@ export function Transcript({ dialogue, playback }: { dialogue: Dialogue; playbac
             </View>
           )}
         </View>
-        {lines.map((line, lineIndex) => (
+        {lines.slice(0, mountedLineCount).map((line, lineIndex) => (
           <View key={line.order} ref={lineIndex === followedLineIndex ? targetRef : undefined} collapsable={false}>
             <LineBubble
               dialogue={dialogue}

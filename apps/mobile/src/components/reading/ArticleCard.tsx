@@ -24,7 +24,7 @@ export function ArticleCard({ article, onPress }: { article: Article; onPress: (
   const studyingCount = useFocusedSelector((state) => (hasPainted ? selectStudyingWordCount(state, article) : 0));
 
   return (
-    <TouchableCard onPress={onPress} style={styles.card}>
+    <TouchableCard testID="article-card" onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         <Text variant="label" color="accentText" numberOfLines={1} style={styles.shrink}>
           {industryName}

@@ -1,6 +1,6 @@
 import type { Article } from '@genba/api-types';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { useFocusedSelector } from '../../hooks/useStore';
 import { spacing } from '../../theme';
 import { IndustryFilter, useIndustryFilter } from '../industries/IndustryFilter';
 import { ListPlaceholder } from '../industries/ListPlaceholder';
-import { EmptyState, Screen, TabHeader } from '../ui';
+import { EmptyState, Screen, TabHeader, VirtualList } from '../ui';
 import { ARTICLE_CARD_HEIGHT, ArticleCard } from './ArticleCard';
 import { selectLastWpms } from './readingSelectors';
 
@@ -56,11 +56,10 @@ function ArticleList({ industryId }: { industryId: string }) {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={articles}
       keyExtractor={(article) => article.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       renderItem={({ item }) => (
         <View style={styles.item}>

@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { SubscriptionSection } from '../paywall/SubscriptionSection';
 import { Screen, ScreenScrollView, StackHeader } from '../ui';
 import { AboutSection } from './AboutSection';
@@ -11,7 +11,7 @@ import { ReminderSection } from './ReminderSection';
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
   // The sections below the first screenful render in the background.
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
   return (
     <Screen>
       <StackHeader title={t('title')} />

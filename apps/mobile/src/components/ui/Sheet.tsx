@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { createStylesHook, durations, radii, spacing } from '../../theme';
 import { Entrance } from './Entrance';
 import { useBottomPadding } from './Screen';
@@ -31,13 +32,12 @@ export function Sheet({ label, onClose, children, footer }: SheetProps) {
   const paddingBottom = useBottomPadding();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
-  const dragGesture = Gesture.Pan()
-    .onChange((event) => dragOffset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
-      // The sheet also returns when `onClose` leaves it open.
-      dragOffset.set(withSpring(0, { dampingRatio: 1, duration: durations.sheet }));
-    });
+  const hasPainted = useHasPainted();
+  const handle = (
+    <View style={styles.handleTarget}>
+      <View style={styles.handle} />
+    </View>
+  );
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
@@ -49,11 +49,13 @@ export function Sheet({ label, onClose, children, footer }: SheetProps) {
         <KeyboardAvoidingView behavior="padding" style={[styles.layout, { paddingTop: insets.top + spacing.xxl }]}>
           <Entrance effect="slideUp" durationMs={durations.sheet} style={styles.shrink}>
             <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom }, dragStyle]}>
-              <GestureDetector gesture={dragGesture}>
-                <View style={styles.handleTarget}>
-                  <View style={styles.handle} />
-                </View>
-              </GestureDetector>
+              {hasPainted ? (
+                <DragDetector dragOffset={dragOffset} onClose={onClose}>
+                  {handle}
+                </DragDetector>
+              ) : (
+                handle
+              )}
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
@@ -68,6 +70,24 @@ export function Sheet({ label, onClose, children, footer }: SheetProps) {
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+interface DragDetectorProps {
+  dragOffset: SharedValue<number>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Moves the sheet with a drag on `children`. Attaching a gesture is slow, so it mounts after the first frame. */
+function DragDetector({ dragOffset, onClose, children }: DragDetectorProps) {
+  const gesture = Gesture.Pan()
+    .onChange((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+      // The sheet also returns when `onClose` leaves it open.
+      dragOffset.set(withSpring(0, { dampingRatio: 1, duration: durations.sheet }));
+    });
+  return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -26,3 +26,4 @@ export * from './TextButton';
 export * from './TextField';
 export * from './Toast';
 export * from './Touchable';
+export * from './VirtualList';

@@ -1,6 +1,5 @@
 import type { Unit, Word } from '@genba/api-types';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +9,11 @@ import { searchWords } from '../../domain/wordSearch';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectExcludedWordIds } from '../../stores/learnerSelectors';
 import { spacing } from '../../theme';
-import { EmptyState, SearchField, StackHeader, TextButton, useBottomPadding } from '../ui';
+import { EmptyState, SearchField, StackHeader, TextButton } from '../ui';
 import { WordDetailSheet } from './WordDetailSheet';
 import { type WordFilter, WordListFilters } from './WordListFilters';
 import { SelectionFooter, UnitFooter } from './WordListFooters';
-import { WordRow } from './WordRow';
+import { WordRows } from './WordRows';
 
 interface WordListProps {
   title: string;
@@ -29,21 +28,21 @@ export function WordList({ title, words, units, initialUnitId, initialWordId, is
   const { t } = useTranslation(['words', 'common']);
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const paddingBottom = useBottomPadding();
   const excludedIds = useAppSelector(selectExcludedWordIds);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<WordFilter>(initialUnitId ?? 'all');
   const [openWordId, setOpenWordId] = useState(initialWordId);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const deferredQuery = useDeferredValue(query);
+  const deferredFilter = useDeferredValue(filter);
   const isSelecting = selectedIds !== null;
   const unit = units.find(({ id }) => id === filter);
   const openWord = words.find((word) => word.id === openWordId && !word.isLocked);
   const knownWords = useMemo(() => words.filter((word) => excludedIds.has(word.id)), [words, excludedIds]);
   const visibleWords = useMemo(() => {
-    const unitWords = unit ? words.filter((word) => word.unitId === unit.id) : words;
-    return searchWords(filter === 'known' ? knownWords : unitWords, deferredQuery);
-  }, [deferredQuery, filter, knownWords, unit, words]);
+    const unitWords = deferredFilter === 'all' ? words : words.filter((word) => word.unitId === deferredFilter);
+    return searchWords(deferredFilter === 'known' ? knownWords : unitWords, deferredQuery);
+  }, [deferredFilter, deferredQuery, knownWords, words]);
 
   const handleWordPress = useCallback(
     (word: Word) => {
@@ -83,25 +82,7 @@ export function WordList({ title, words, units, initialUnitId, initialWordId, is
           action={{ label: t('list.showAll'), onPress: showAllWords }}
         />
       ) : (
-        <FlashList
-          key={filter}
-          data={visibleWords}
-          extraData={selectedIds}
-          keyExtractor={(word) => word.id}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom }}
-          renderItem={({ item, index }) => (
-            <WordRow
-              word={item}
-              isFirst={index === 0}
-              isLast={index === visibleWords.length - 1}
-              isSelected={selectedIds?.has(item.id)}
-              onPress={handleWordPress}
-            />
-          )}
-        />
+        <WordRows key={deferredFilter} words={visibleWords} selectedIds={selectedIds} onWordPress={handleWordPress} />
       )}
       {selectedIds && (
         <SelectionFooter

@@ -39,7 +39,7 @@ export const WordRow = memo(function WordRow({ word, isFirst, isLast, isSelected
   }
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <View testID="word-row" style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
