@@ -52,7 +52,7 @@ function MissingArticle({
   return (
     <>
       <StackHeader />
-      <ScreenScrollView hasBottomInset>
+      <ScreenScrollView hasBottomInset scrollEnabled={hasFailed || hasContent}>
         {hasFailed && <RetryState title={t('reader.loadFailed')} onRetry={retryDownload} />}
         {!hasFailed && hasContent && (
           <EmptyState

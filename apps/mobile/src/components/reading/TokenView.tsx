@@ -56,6 +56,7 @@ export const TokenView = memo(function TokenView({
   };
   const targetStyle = [
     styles.token,
+    /[—–]$/.test(token.suffix) && styles.unspacedToken,
     selectionPosition && styles.selected,
     isCurrent && styles.current,
     (isCurrent || isRangeStart(selectionPosition)) && styles.highlightStart,

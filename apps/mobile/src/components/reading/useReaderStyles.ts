@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { fontFamilies, spacing, useColors } from '../../theme';
+import { fontFamilies, MAX_FONT_SCALE, spacing, useColors } from '../../theme';
 
 const LINE_HEIGHT_RATIO = 1.7;
 const SPACE_WIDTH_RATIO = 0.23;
@@ -14,8 +14,9 @@ export type ReaderStyles = ReturnType<typeof useReaderStyles>;
  */
 export function useReaderStyles(fontSize: number) {
   const colors = useColors();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return useMemo(() => {
-    const halfSpace = (SPACE_WIDTH_RATIO * fontSize) / 2;
+    const halfSpace = (SPACE_WIDTH_RATIO * fontSize * fontScale) / 2;
     return StyleSheet.create({
       plainParagraph: { paddingBottom: fontSize },
       paragraph: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -halfSpace, paddingBottom: fontSize },
@@ -29,6 +30,7 @@ export function useReaderStyles(fontSize: number) {
       },
       currentText: { color: colors.onAccent },
       token: { maxWidth: '100%', paddingHorizontal: halfSpace },
+      unspacedToken: { marginRight: -2 * halfSpace },
       termToken: { flexDirection: 'row', pointerEvents: 'box-only' },
       term: { flexShrink: 1 },
       underline: { position: 'absolute', left: 0, right: 0, bottom: '9%' },
@@ -38,5 +40,5 @@ export function useReaderStyles(fontSize: number) {
       highlightStart: { borderTopLeftRadius: spacing.xs, borderBottomLeftRadius: spacing.xs },
       highlightEnd: { borderTopRightRadius: spacing.xs, borderBottomRightRadius: spacing.xs },
     });
-  }, [colors, fontSize]);
+  }, [colors, fontScale, fontSize]);
 }
