@@ -70,7 +70,7 @@ export function ChoicePrompt({ question, answer }: { question: Question; answer:
         )}
       </View>
       {isAudioVariant ? (
-        <View style={styles.footer}>
+        <View style={[styles.footer, styles.links]}>
           <TextButton label={t('session.showSpelling')} onPress={showSpelling} {...linkProps} />
           <TextButton label={t('session.cannotListen')} onPress={turnListeningOff} {...linkProps} />
         </View>
@@ -106,4 +106,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
   },
+  links: { justifyContent: 'space-evenly' },
 });

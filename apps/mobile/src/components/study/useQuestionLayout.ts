@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { spacing, type TextVariant, textVariants } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing, type TextVariant, textVariants } from '../../theme';
 
 const MIN_REGULAR_HEIGHT = 700;
 /** The mean glyph width of the bold serif, as a fraction of its font size. */
@@ -16,6 +16,6 @@ export function useIsShortScreen(): boolean {
 export function useHeadwordVariant(headword: string): TextVariant {
   const { width, fontScale } = useWindowDimensions();
   const lineWidth = width - 2 * (spacing.gutter + spacing.lg);
-  const widthPerPoint = headword.length * GLYPH_WIDTH_RATIO * fontScale;
+  const widthPerPoint = headword.length * GLYPH_WIDTH_RATIO * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
   return HEADWORD_VARIANTS.find((name) => textVariants[name].fontSize * widthPerPoint <= lineWidth) ?? 'serifHeading';
 }
