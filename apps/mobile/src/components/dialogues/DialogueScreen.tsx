@@ -32,13 +32,7 @@ export function DialogueScreen({ route }: StackScreenProps<'Dialogue'>) {
   return (
     <Screen>
       <StackHeader title={dialogue?.title} />
-      <ScreenScrollView hasBottomInset>
-        <MissingLines
-          industryId={industryId}
-          hasContent={content !== undefined}
-          isLocked={dialogue?.isLocked ?? false}
-        />
-      </ScreenScrollView>
+      <MissingLines industryId={industryId} hasContent={content !== undefined} isLocked={dialogue?.isLocked ?? false} />
     </Screen>
   );
 }
@@ -55,15 +49,24 @@ function MissingLines({ industryId, hasContent, isLocked }: MissingLinesProps) {
   const isPremium = useAppSelector(selectIsPremium);
   const { hasFailed, retryDownload } = useContentDownload(industryId);
 
-  // After a purchase, the stored dialogue is locked until its lines are downloaded.
-  if (isLocked && !isPremium) {
-    const action = { label: t('locked.action'), onPress: () => navigation.navigate('Paywall', {}) };
-    return <EmptyState icon={Lock} title={t('locked.title')} action={action} />;
+  function renderMessage() {
+    // After a purchase, the stored dialogue is locked until its lines are downloaded.
+    if (isLocked && !isPremium) {
+      const action = { label: t('locked.action'), onPress: () => navigation.navigate('Paywall', {}) };
+      return <EmptyState icon={Lock} title={t('locked.title')} action={action} />;
+    }
+    if (hasFailed) return <RetryState title={t('loadFailed')} onRetry={retryDownload} />;
+    if (hasContent && !isLocked) {
+      const action = { label: t('common:actions.back'), onPress: () => navigation.goBack() };
+      return <EmptyState icon={MessagesSquare} title={t('removed')} action={action} />;
+    }
+    return null;
   }
-  if (hasFailed) return <RetryState title={t('loadFailed')} onRetry={retryDownload} />;
-  if (hasContent && !isLocked) {
-    const action = { label: t('common:actions.back'), onPress: () => navigation.goBack() };
-    return <EmptyState icon={MessagesSquare} title={t('removed')} action={action} />;
-  }
-  return [0, 1, 2, 3].map((index) => <Skeleton key={index} height={BUBBLE_HEIGHT} />);
+
+  const message = renderMessage();
+  return (
+    <ScreenScrollView hasBottomInset scrollEnabled={message !== null}>
+      {message ?? [0, 1, 2, 3].map((index) => <Skeleton key={index} height={BUBBLE_HEIGHT} />)}
+    </ScreenScrollView>
+  );
 }

@@ -46,7 +46,7 @@ function IndustryWordList({ industryId, unitId, wordId }: StackParams['WordList'
   return (
     <>
       <StackHeader title={title} />
-      <ScreenScrollView hasBottomInset>
+      <ScreenScrollView hasBottomInset scrollEnabled={hasFailed}>
         {hasFailed ? (
           <RetryState title={t('list.loadFailed')} onRetry={retryDownload} />
         ) : (
