@@ -33,10 +33,10 @@ export function MainTabs() {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Words" component={HomeScreen} />
-      <Tabs.Screen name="Conversation" component={DialogueListScreen} />
-      <Tabs.Screen name="Reading" component={ReadingListScreen} />
-      <Tabs.Screen name="Bookmarks" component={BookmarksScreen} />
-      <Tabs.Screen name="MyPage" component={MyPageScreen} />
+      <Tabs.Screen name="Conversation" getComponent={() => DialogueListScreen} />
+      <Tabs.Screen name="Reading" getComponent={() => ReadingListScreen} />
+      <Tabs.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
+      <Tabs.Screen name="MyPage" getComponent={() => MyPageScreen} />
     </Tabs.Navigator>
   );
 }

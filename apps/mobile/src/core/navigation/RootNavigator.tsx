@@ -13,6 +13,7 @@ import { selectHasIndustries, useDailyQuizLauncher } from '../useDailyQuizLaunch
 import { MainTabs } from './MainTabs';
 import { Stack, ThemedNavigationContainer } from './ThemedStack';
 
+/** With `getComponent`, a screen's modules are evaluated when it first opens instead of at launch. */
 export function RootNavigator() {
   const hasIndustries = useAppSelector(selectHasIndustries);
   const { navigationRef, initialState } = useDailyQuizLauncher();
@@ -23,22 +24,22 @@ export function RootNavigator() {
         {hasIndustries ? (
           <>
             <Stack.Screen name="Main" component={MainTabs} />
-            <Stack.Screen name="IndustryPicker" component={IndustryPickerScreen} />
-            <Stack.Screen name="WordList" component={WordListScreen} />
-            <Stack.Screen name="StudySetup" component={StudySetupScreen} />
-            <Stack.Screen name="Dialogue" component={DialogueScreen} />
-            <Stack.Screen name="Reader" component={ReaderScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="IndustryPicker" getComponent={() => IndustryPickerScreen} />
+            <Stack.Screen name="WordList" getComponent={() => WordListScreen} />
+            <Stack.Screen name="StudySetup" getComponent={() => StudySetupScreen} />
+            <Stack.Screen name="Dialogue" getComponent={() => DialogueScreen} />
+            <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
             {/* These are pushed, not presented: iOS cannot present a screen while a sheet is closing. */}
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
-              <Stack.Screen name="StudySession" component={StudySessionScreen} />
-              <Stack.Screen name="DailyQuiz" component={DailyQuizScreen} />
-              <Stack.Screen name="Paywall" component={PaywallScreen} />
+              <Stack.Screen name="StudySession" getComponent={() => StudySessionScreen} />
+              <Stack.Screen name="DailyQuiz" getComponent={() => DailyQuizScreen} />
+              <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="FirstIndustryPicker" component={FirstIndustryPickerScreen} />
+          <Stack.Screen name="FirstIndustryPicker" getComponent={() => FirstIndustryPickerScreen} />
         )}
       </Stack.Navigator>
     </ThemedNavigationContainer>

@@ -13,7 +13,7 @@ import type {
   SyncResponse,
   VerifyReceiptRequest,
 } from '@genba/api-types';
-import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import { type AxiosAdapter, type AxiosRequestConfig, create as createHttpClient } from 'axios';
 
 import { type ApiError, toApiError } from './apiError';
 
@@ -29,6 +29,7 @@ export type Api = ReturnType<typeof createApi>;
 
 /** Every method rejects with an `ApiError`. `adapter` replaces the HTTP transport. */
 export function createApi(baseUrl: string, adapter?: AxiosAdapter) {
+  const client = createHttpClient({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
   const origin = baseUrl.replace(/\/$/, '');
   let currentSession: ApiSession | null = null;
 
@@ -36,8 +37,7 @@ export function createApi(baseUrl: string, adapter?: AxiosAdapter) {
     const session = currentSession;
     try {
       const headers = session ? { Authorization: `Bearer ${session.token}` } : {};
-      const defaults = { baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter };
-      return (await axios.request<Response>({ ...defaults, ...config, headers })).data;
+      return (await client.request<Response>({ ...config, headers })).data;
     } catch (cause) {
       const error = toApiError(cause);
       const isSessionInvalid = error.code === 'unauthorized' || error.code === 'account_deleted';

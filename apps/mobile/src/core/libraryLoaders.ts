@@ -1,0 +1,13 @@
+import { FlashList } from '@shopify/flash-list';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { cubicBezier, useAnimatedStyle } from 'react-native-reanimated';
+import { VictoryBar, VictoryPie } from 'victory-native';
+
+/** The bundler evaluates a module when one of its exports is first read, which each of these functions does. */
+export const libraryLoaders = [
+  () => [Animated.View, cubicBezier, useAnimatedStyle],
+  () => [GestureHandlerRootView, GestureDetector, Swipeable],
+  () => FlashList,
+  () => [VictoryPie, VictoryBar],
+];
