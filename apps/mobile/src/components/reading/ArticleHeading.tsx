@@ -1,7 +1,7 @@
 import type { Article } from '@genba/api-types';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pointer from 'lucide-react-native/icons/pointer';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,7 @@ const HINTS = [
 ] as const;
 
 /** The title, and the gesture hints until the learner has finished an article. */
-export function ArticleHeading({ article }: { article: Article }) {
+export const ArticleHeading = memo(function ArticleHeading({ article }: { article: Article }) {
   const { t } = useTranslation('reading');
   const styles = useStyles();
   const store = useAppStore();
@@ -48,7 +48,7 @@ export function ArticleHeading({ article }: { article: Article }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   heading: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },

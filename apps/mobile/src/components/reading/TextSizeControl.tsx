@@ -1,7 +1,7 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { Entrance, IconButton, Text } from '../ui';
 const FONT_SIZES = [15, 17, 19, 22, 25, 28];
 
 /** Expands within the header, so the text stays visible while its size changes. */
-export function TextSizeControl() {
+export const TextSizeControl = memo(function TextSizeControl() {
   const { t } = useTranslation('reading');
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -53,7 +53,7 @@ export function TextSizeControl() {
       />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   control: { flexDirection: 'row', gap: spacing.sm },

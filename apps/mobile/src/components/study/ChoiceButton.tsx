@@ -4,8 +4,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStylesHook, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
-import { Icon, RaisedPressable, Text } from '../ui';
+import { useHasPainted } from '../../hooks/useHasPainted';
+import { type ColorName, createStylesHook, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
+import { Icon, type IconComponent, RaisedPressable, Text } from '../ui';
 
 const MARK_SIZE = 22;
 
@@ -49,17 +50,29 @@ export const ChoiceButton = memo(function ChoiceButton({
       style={status === 'unselected' && styles.unselected}
       contentStyle={[styles.content, isCompact && styles.compact]}
     >
-      <View style={styles.number}>
-        <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {number}
-        </Text>
-      </View>
+      <ChoiceNumber number={number} />
       <Text variant={isCompact ? 'bodyStrong' : 'subheading'} color={color} style={styles.text}>
         {choice}
       </Text>
       {/* The mark's space is reserved, so that the text never wraps again when it appears. */}
-      <View style={styles.mark}>{mark && <Icon icon={mark.icon} size={MARK_SIZE} color={color} />}</View>
+      <View style={styles.mark}>{mark && <ChoiceMark icon={mark.icon} color={color} />}</View>
     </RaisedPressable>
+  );
+});
+
+/** The colours change in the tap's first frame, and the icon, which is slower to mount, follows. */
+function ChoiceMark({ icon, color }: { icon: IconComponent; color: ColorName }) {
+  return useHasPainted() && <Icon icon={icon} size={MARK_SIZE} color={color} />;
+}
+
+const ChoiceNumber = memo(function ChoiceNumber({ number }: { number: number }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.number}>
+      <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {number}
+      </Text>
+    </View>
   );
 });
 

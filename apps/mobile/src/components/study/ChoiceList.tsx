@@ -9,10 +9,29 @@ import { TextButton } from '../ui';
 import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
 import type { QuestionProps } from './ChoiceQuestion';
 
-/** It marks a tapped choice at once. The others dim when `answer` arrives, which is in a later frame. */
-export function ChoiceList({ question, answer, isCompact, onAnswer }: QuestionProps & { isCompact: boolean }) {
+type ChoiceListProps = QuestionProps & { isCompact: boolean };
+
+export function ChoiceList(props: ChoiceListProps) {
+  const { answer, isCompact, onAnswer } = props;
   const { t } = useTranslation('study');
   const isDisabled = useIsEntering() || answer !== null;
+  return (
+    <View>
+      <ChoiceGroup {...props} isDisabled={isDisabled} />
+      <TextButton
+        label={t('session.dontKnow')}
+        color="textMuted"
+        disabled={isDisabled}
+        onPress={() => onAnswer(null)}
+        style={!isCompact && styles.dontKnow}
+      />
+    </View>
+  );
+}
+
+/** It marks a tapped choice at once. The others dim when `answer` arrives, which is in a later frame. */
+function ChoiceGroup({ question, answer, isCompact, isDisabled, onAnswer }: ChoiceListProps & { isDisabled: boolean }) {
+  const { t } = useTranslation('study');
   const [tappedChoice, setTappedChoice] = useState<string | null>(null);
   const response = answer ? answer.response : tappedChoice;
 
@@ -32,27 +51,18 @@ export function ChoiceList({ question, answer, isCompact, onAnswer }: QuestionPr
   }
 
   return (
-    <View>
-      <View role="group" aria-label={t('session.instructions.read')} style={styles.choices}>
-        {question.choices.map((choice, index) => (
-          <ChoiceButton
-            key={choice}
-            choice={choice}
-            number={index + 1}
-            status={getChoiceStatus(choice)}
-            isCompact={isCompact}
-            isDisabled={isDisabled}
-            onSelect={selectChoice}
-          />
-        ))}
-      </View>
-      <TextButton
-        label={t('session.dontKnow')}
-        color="textMuted"
-        disabled={isDisabled}
-        onPress={() => onAnswer(null)}
-        style={!isCompact && styles.dontKnow}
-      />
+    <View role="group" aria-label={t('session.instructions.read')} style={styles.choices}>
+      {question.choices.map((choice, index) => (
+        <ChoiceButton
+          key={choice}
+          choice={choice}
+          number={index + 1}
+          status={getChoiceStatus(choice)}
+          isCompact={isCompact}
+          isDisabled={isDisabled}
+          onSelect={selectChoice}
+        />
+      ))}
     </View>
   );
 }

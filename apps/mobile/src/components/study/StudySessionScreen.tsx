@@ -1,5 +1,5 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '../../core/navigation/routes';
@@ -64,7 +64,12 @@ function Session({ source, onContinue, onHomePress }: SessionProps) {
   );
 }
 
-const SessionHeader = memo(function SessionHeader({ session }: { session: StudySession }) {
+/** It follows the session in the background, so that Next renders only the question. */
+function SessionHeader({ session }: { session: StudySession }) {
+  return <ProgressHeader session={useDeferredValue(session)} />;
+}
+
+const ProgressHeader = memo(function ProgressHeader({ session }: { session: StudySession }) {
   return (
     <StackHeader leadingAction="close">
       <SessionProgress session={session} />

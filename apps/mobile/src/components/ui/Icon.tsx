@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 
 import { type ColorName, useColors } from '../../theme';
 
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** A decorative icon: the surrounding control carries the accessible name. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled, strokeWidth }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'text', isFilled, strokeWidth }: IconProps) {
   const colorValue = useColors()[color];
   return (
     <Glyph
@@ -25,4 +26,4 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled, strokeW
       style={{ flexShrink: 0 }}
     />
   );
-}
+});
