@@ -22,6 +22,9 @@ import { INDUSTRY_CARD_HEIGHT, IndustryCard } from './IndustryCard';
 import { StudyGuide } from './StudyGuide';
 import { TodayCard } from './TodayCard';
 
+/** As many as a phone shows whole below the Today card. */
+const FIRST_FRAME_CARD_COUNT = 2;
+
 const selectStreakDayCount = createSelector([selectStudyEvents, selectToday], countStreakDays);
 
 export function HomeScreen() {
@@ -43,7 +46,7 @@ export function HomeScreen() {
         data={industries}
         initialNumToRender={3}
         windowSize={3}
-        renderItem={({ item }) => <IndustryCard industry={item} />}
+        renderItem={({ item, index }) => <IndustryCard industry={item} isDeferred={index >= FIRST_FRAME_CARD_COUNT} />}
         contentContainerStyle={styles.list}
         ListHeaderComponentStyle={styles.notices}
         ListHeaderComponent={

@@ -1,16 +1,17 @@
 import type { Industry, Unit } from '@genba/api-types';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { IndustryContent } from '../../domain/content';
 import { countPhases, getPhase, type PhaseCounts, PHASES } from '../../domain/phases';
-import { useIndustryContent } from '../../hooks/useCatalogue';
+import { useContentDownload } from '../../hooks/useCatalogue';
 import { useHasPainted } from '../../hooks/useHasPainted';
 import { getIndustryName, useLanguage } from '../../hooks/useLanguage';
-import { useFocusedSelector } from '../../hooks/useStore';
+import { useAppSelector, useFocusedSelector } from '../../hooks/useStore';
+import { selectIndustryContent } from '../../stores/catalogueSelectors';
 import { selectExcludedWordIds, selectProgressByWordId } from '../../stores/learnerSelectors';
 import { spacing } from '../../theme';
 import { getIndustryIcon } from '../industries/industryIcons';
@@ -26,18 +27,31 @@ export const INDUSTRY_CARD_HEIGHT = 208;
 const FIRST_FRAME_CHIP_COUNT = 4;
 const NO_BREAK_SPACE = '\u00a0';
 
-export const IndustryCard = memo(function IndustryCard({ industry }: { industry: Industry }) {
-  const { t } = useTranslation('words');
+interface IndustryCardProps {
+  industry: Industry;
+  /** Reserves the card's space in the first frame, and renders it afterwards. */
+  isDeferred: boolean;
+}
+
+export const IndustryCard = memo(function IndustryCard({ industry, isDeferred }: IndustryCardProps) {
   const name = getIndustryName(industry, useLanguage());
-  const { content, hasFailed, retryDownload } = useIndustryContent(industry.id);
-  if (content) return <LoadedIndustryCard industry={industry} name={name} content={content} />;
+  const content = useAppSelector((state) => selectIndustryContent(state, industry.id));
+  const isRendered = useDeferredValue(true, !isDeferred);
+  if (!isRendered) return <View style={styles.placeholder} />;
+  if (!content) return <MissingIndustryCard industryId={industry.id} name={name} />;
+  return <LoadedIndustryCard industry={industry} name={name} content={content} />;
+});
+
+function MissingIndustryCard({ industryId, name }: { industryId: string; name: string }) {
+  const { t } = useTranslation('words');
+  const { hasFailed, retryDownload } = useContentDownload(industryId);
   if (!hasFailed) return <Skeleton height={INDUSTRY_CARD_HEIGHT} />;
   return (
     <Card>
       <RetryState title={t('home.loadFailed', { name })} onRetry={retryDownload} />
     </Card>
   );
-});
+}
 
 function LoadedIndustryCard({
   industry,
@@ -154,6 +168,7 @@ function PhaseCountRow({ counts }: { counts: PhaseCounts }) {
 }
 
 const styles = StyleSheet.create({
+  placeholder: { height: INDUSTRY_CARD_HEIGHT },
   card: { gap: spacing.md, paddingBottom: spacing.md },
   header: { gap: spacing.sm },
   inlineHeader: { flexDirection: 'row', alignItems: 'center' },

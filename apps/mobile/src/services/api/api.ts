@@ -13,7 +13,7 @@ import type {
   SyncResponse,
   VerifyReceiptRequest,
 } from '@genba/api-types';
-import { type AxiosAdapter, type AxiosRequestConfig, create as createHttpClient } from 'axios';
+import { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, create as createHttpClient } from 'axios';
 
 import { type ApiError, toApiError } from './apiError';
 
@@ -29,11 +29,13 @@ export type Api = ReturnType<typeof createApi>;
 
 /** Every method rejects with an `ApiError`. `adapter` replaces the HTTP transport. */
 export function createApi(baseUrl: string, adapter?: AxiosAdapter) {
-  const client = createHttpClient({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
   const origin = baseUrl.replace(/\/$/, '');
+  let client: AxiosInstance | undefined;
   let currentSession: ApiSession | null = null;
 
   async function sendRequest<Response>(config: AxiosRequestConfig): Promise<Response> {
+    // Created on first use, so that a launch does not evaluate axios.
+    client ??= createHttpClient({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
     const session = currentSession;
     try {
       const headers = session ? { Authorization: `Bearer ${session.token}` } : {};
