@@ -8,7 +8,6 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { useAudioPrefetch } from './useAudioPrefetch';
 import { useCatalogueRefresh } from './useCatalogueRefresh';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
-import { useLibraryPreload } from './useLibraryPreload';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useSyncTriggers } from './useSyncTriggers';
 
@@ -30,14 +29,17 @@ function createQueryClient(): QueryClient {
 export function SignedInApp() {
   const [queryClient] = useState(createQueryClient);
   const hasCompletedFirstPull = useAppSelector((state) => state.learner.hasCompletedFirstPull);
-  const hasPainted = useHasPainted();
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <QueryClientProvider client={queryClient}>
-      {hasPainted && <BackgroundTasks />}
+      <DeferredBackgroundTasks />
       {hasCompletedFirstPull ? <RootNavigator /> : <FirstSyncScreen />}
     </QueryClientProvider>
   );
+}
+
+function DeferredBackgroundTasks() {
+  return useHasPainted() && <BackgroundTasks />;
 }
 
 /** A component of its own, so that these subscriptions never re-render a screen. */
@@ -47,6 +49,5 @@ function BackgroundTasks() {
   useAudioPrefetch();
   useEntitlementRefresh();
   useLiveUpdates();
-  useLibraryPreload();
   return null;
 }

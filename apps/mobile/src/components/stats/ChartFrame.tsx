@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { createStylesHook, durations, radii, spacing, useColors } from '../../theme';
-import { Entrance, Text } from '../ui';
+import { createStylesHook, radii, spacing, useColors } from '../../theme';
+import { Text } from '../ui';
+import { ChartEntrance } from './ChartEntrance';
 import { type ChartLayout, getDayOffset } from './chartLayout';
 
 interface ChartFrameProps {
@@ -36,7 +37,7 @@ export function ChartFrame({ layout, selectedIndex, tooltip, children }: ChartFr
         </View>
       </View>
       <View style={styles.plot}>
-        <Entrance effect="slideUp" durationMs={durations.emphasis}>
+        <ChartEntrance effect="slideUp">
           <Svg width={width} height={height}>
             <Line
               x1={offset}
@@ -49,7 +50,7 @@ export function ChartFrame({ layout, selectedIndex, tooltip, children }: ChartFr
             />
             {children}
           </Svg>
-        </Entrance>
+        </ChartEntrance>
       </View>
     </View>
   );

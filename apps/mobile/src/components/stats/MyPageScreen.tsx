@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,40 +18,51 @@ import { selectStudyHistory } from './statsSelectors';
 const PERIODS = ['week', 'cumulative'] as const satisfies Period[];
 
 export function MyPageScreen() {
-  const { t } = useTranslation(['stats', 'common', 'settings']);
+  // A preload renders it in the background, where a tap can interrupt it.
+  const isRendered = useDeferredValue(true, useNavigation().isFocused());
+  return isRendered && <MyPageContent />;
+}
+
+function MyPageContent() {
+  const { t } = useTranslation(['common', 'settings']);
   const navigation = useNavigation();
-  const history = useFocusedSelector(selectStudyHistory);
-  const hasHistory = history.events.length > 0 || history.memorisedTimestamps.length > 0;
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
   return (
     <GestureHandlerRootView>
       <Screen>
-        <TabHeader title={t('common:tabs.MyPage')}>
+        <TabHeader title={t('tabs.MyPage')}>
           <IconButton icon={Settings} label={t('settings:title')} onPress={() => navigation.navigate('Settings')} />
         </TabHeader>
         <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
           <PhaseCard />
-          {hasHistory ? (
-            <MetricCharts history={history} />
-          ) : (
-            <Card style={styles.emptyCard}>
-              <EmptyState
-                icon={ChartColumn}
-                title={t('empty.title')}
-                message={t('empty.message')}
-                action={{ label: t('empty.action'), onPress: () => navigation.navigate('Main', { screen: 'Words' }) }}
-              />
-            </Card>
-          )}
+          <HistorySection />
         </ScrollView>
       </Screen>
     </GestureHandlerRootView>
   );
 }
 
-function MetricCharts({ history }: { history: StudyHistory }) {
+function HistorySection() {
+  const { t } = useTranslation('stats');
+  const navigation = useNavigation();
+  // After a session the tab opens at once, and the charts follow in the background.
+  const history = useDeferredValue(useFocusedSelector(selectStudyHistory));
+  if (history.events.length > 0 || history.memorisedTimestamps.length > 0) return <MetricCharts history={history} />;
+  return (
+    <Card style={styles.emptyCard}>
+      <EmptyState
+        icon={ChartColumn}
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{ label: t('empty.action'), onPress: () => navigation.navigate('Main', { screen: 'Words' }) }}
+      />
+    </Card>
+  );
+}
+
+const MetricCharts = memo(function MetricCharts({ history }: { history: StudyHistory }) {
   const { t } = useTranslation('stats');
   const [period, setPeriod] = useState<Period>('week');
   // The toggle commits at once, and the charts render in the background.
@@ -76,7 +87,7 @@ function MetricCharts({ history }: { history: StudyHistory }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },

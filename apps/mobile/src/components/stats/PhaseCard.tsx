@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { Card, Dot, Notice, RetryState, Skeleton, Text, TextButton } from '../ui';
 import { PhaseRing, RING_SIZE } from './PhaseRing';
 import { selectMissingIndustry, selectPhaseCounts } from './statsSelectors';
+import { useHasBeenFocused } from './useHasBeenFocused';
 import { formatNumber } from './useMetricFormat';
 
 const CARD_HEIGHT = RING_SIZE + 2 * spacing.lg;
@@ -75,7 +76,9 @@ function MissingWordsState({ industry, hasRing }: { industry: Industry; hasRing:
   const { t } = useTranslation(['stats', 'common', 'words']);
   const name = getIndustryName(industry, useLanguage());
   const { hasFailed, retryDownload } = useIndustryContent(industry.id);
-  if (!hasFailed) return hasRing ? null : <Skeleton height={CARD_HEIGHT} />;
+  // A notice is announced when it mounts, which a preloaded screen must not do.
+  const hasBeenFocused = useHasBeenFocused();
+  if (!hasFailed || !hasBeenFocused) return hasRing ? null : <Skeleton height={CARD_HEIGHT} />;
   return hasRing ? (
     <Notice icon={CloudDownload} message={t('ring.incomplete', { name })}>
       <TextButton variant="captionStrong" label={t('common:actions.retry')} onPress={retryDownload} />

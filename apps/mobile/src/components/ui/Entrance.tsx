@@ -17,6 +17,8 @@ interface EntranceProps extends ViewProps {
   effect?: keyof typeof keyframes;
   delayMs?: number;
   durationMs?: number;
+  /** Shows the children in their final state. The animation starts when this becomes false. */
+  isDisabled?: boolean;
 }
 
 /** Animates its children in when it mounts, unless the system reduces motion. */
@@ -24,15 +26,16 @@ export function Entrance({
   effect = 'rise',
   delayMs = 0,
   durationMs = durations.enter,
+  isDisabled = false,
   style,
   ...props
 }: EntranceProps) {
-  const isMotionReduced = useReducedMotion();
+  const isAnimated = !useReducedMotion() && !isDisabled;
   return (
     <Animated.View
       style={[
         style,
-        !isMotionReduced && {
+        isAnimated && {
           animationName: keyframes[effect],
           animationDelay: delayMs,
           animationDuration: durationMs,

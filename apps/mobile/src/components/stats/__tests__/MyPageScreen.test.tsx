@@ -1,8 +1,9 @@
 import { hotels } from '@genba/dev/fixtureApi/FixtureServer';
-import { pressButton, pressControl } from '@genba/dev/testing/controls';
+import { pressButton, pressControl, SETTLE_DURATION_MS } from '@genba/dev/testing/controls';
 import { createServer } from '@genba/dev/testing/createDevice';
-import { renderApp } from '@genba/dev/testing/renderApp';
+import { advanceTimers, renderApp } from '@genba/dev/testing/renderApp';
 import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createProgress } from '../../../domain/phases';
 
@@ -107,8 +108,8 @@ test('the week advances at midnight', async () => {
   expect(getChart('Words studied').getByRole('button', { name: 'Monday, January 11: 0 words' })).toBeOnTheScreen();
 });
 
-test('an industry that could not be downloaded is named as missing from the ring', async () => {
-  const app = await openMyPage();
+/** Adds an industry on another device, and makes its download fail. Returns the pattern of My Page's notice. */
+async function addUnavailableIndustry(app) {
   const { industries } = app.server.handlers['GET /industries']();
   const otherIndustry = industries.find(
     ({ id, parentId, wordCount }) => parentId && wordCount && id !== hotels.industryId,
@@ -117,5 +118,36 @@ test('an industry that could not be downloaded is named as missing from the ring
   delete app.server.handlers['GET /content'];
   await app.setAppState('background');
   await app.setAppState('active');
-  expect(await screen.findByText(new RegExp(`The ${otherIndustry.nameEn} words couldn’t be loaded`))).toBeOnTheScreen();
+  return new RegExp(`The ${otherIndustry.nameEn} words couldn’t be loaded`);
+}
+
+test('an industry that could not be downloaded is named as missing from the ring', async () => {
+  const noticePattern = await addUnavailableIndustry(await openMyPage());
+  expect(await screen.findByText(noticePattern)).toBeOnTheScreen();
+});
+
+describe('the preload', () => {
+  const PRELOAD_DURATION_MS = 1000;
+
+  test('renders the charts hidden while Home is shown', async () => {
+    await renderApp({ server: createServer({ rows: { events } }) });
+    await advanceTimers(PRELOAD_DURATION_MS);
+    expect(screen.getByLabelText('Words studied, Total 40 words', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  test('does not leave the charts stale when the tab opens', async () => {
+    const { advanceClock } = await renderApp({ server: createServer({ rows: { events } }) });
+    await advanceTimers(PRELOAD_DURATION_MS);
+    await advanceClock(6 * 24 * 3_600_000);
+    await pressControl('tab', 'My Page');
+    expect(screen.getByRole('heading', { name: 'Words studied, Total 0 words' })).toBeOnTheScreen();
+  });
+
+  test('announces no notice to a screen reader', async () => {
+    const noticePattern = await addUnavailableIndustry(await renderApp());
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    await advanceTimers(PRELOAD_DURATION_MS);
+    await advanceTimers(SETTLE_DURATION_MS);
+    expect(announce).not.toHaveBeenCalledWith(expect.stringMatching(noticePattern));
+  });
 });
