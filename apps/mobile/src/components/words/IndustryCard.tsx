@@ -1,30 +1,27 @@
 import type { Industry, Unit } from '@genba/api-types';
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
-import { memo, useDeferredValue } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IndustryContent } from '../../domain/content';
 import { countPhases, getPhase, type PhaseCounts, PHASES } from '../../domain/phases';
 import { useContentDownload } from '../../hooks/useCatalogue';
-import { useHasPainted } from '../../hooks/useHasPainted';
 import { getIndustryName, useLanguage } from '../../hooks/useLanguage';
 import { useAppSelector, useFocusedSelector } from '../../hooks/useStore';
 import { selectIndustryContent } from '../../stores/catalogueSelectors';
 import { selectExcludedWordIds, selectProgressByWordId } from '../../stores/learnerSelectors';
 import { spacing } from '../../theme';
 import { getIndustryIcon } from '../industries/industryIcons';
-import { Button, Card, Chip, Dot, IconTile, RetryState, Skeleton, Text, Touchable } from '../ui';
+import { Button, Card, Dot, IconTile, RetryState, Skeleton, Text, Touchable } from '../ui';
 import { CompletionActions } from './CompletionActions';
 import { PhaseBar } from './PhaseBar';
+import { UnitChips } from './UnitChips';
 import { useIsStacked } from './useIsStacked';
 
 /** The height at the default text size, for skeletons. */
 export const INDUSTRY_CARD_HEIGHT = 208;
 
-/** About as many as fit the card's width. */
-const FIRST_FRAME_CHIP_COUNT = 4;
 const NO_BREAK_SPACE = '\u00a0';
 
 interface IndustryCardProps {
@@ -75,11 +72,14 @@ function LoadedIndustryCard({
     studyWords.length > 0 && studyWords.every((word) => getPhase(progressByWordId[word.id]) === 'spelled');
   const wordCountText = t('common:wordCount', { count: content.words.length, lng: 'en' });
 
-  function openUnit(unit: Unit): void {
-    const params = { industryId, unitId: unit.id };
-    if (unit.isLocked) navigation.navigate('Paywall', { destination: { name: 'WordList', params } });
-    else navigation.navigate('WordList', params);
-  }
+  const openUnit = useCallback(
+    (unit: Unit): void => {
+      const params = { industryId, unitId: unit.id };
+      if (unit.isLocked) navigation.navigate('Paywall', { destination: { name: 'WordList', params } });
+      else navigation.navigate('WordList', params);
+    },
+    [industryId, navigation],
+  );
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
@@ -115,29 +115,6 @@ function LoadedIndustryCard({
       )}
       <UnitChips units={content.units} onUnitPress={openUnit} />
     </Card>
-  );
-}
-
-function UnitChips({ units, onUnitPress }: { units: readonly Unit[]; onUnitPress: (unit: Unit) => void }) {
-  const { t } = useTranslation('words');
-  const mountedUnits = useHasPainted() ? units : units.slice(0, FIRST_FRAME_CHIP_COUNT);
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.unitScroller}
-      contentContainerStyle={styles.units}
-    >
-      {mountedUnits.map((unit) => (
-        <Chip
-          key={unit.id}
-          label={unit.title}
-          aria-label={unit.isLocked ? t('home.lockedUnit', { title: unit.title }) : unit.title}
-          icon={unit.isLocked ? Lock : undefined}
-          onPress={() => onUnitPress(unit)}
-        />
-      ))}
-    </ScrollView>
   );
 }
 
@@ -183,6 +160,4 @@ const styles = StyleSheet.create({
   },
   stackedCount: { minWidth: '48%' },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  unitScroller: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
-  units: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
