@@ -32,7 +32,7 @@ export function DialogueCard({ dialogue, sceneNumber, isPractised }: DialogueCar
   }
 
   return (
-    <TouchableCard onPress={openDialogue} style={styles.card}>
+    <TouchableCard testID="dialogue-card" onPress={openDialogue} style={styles.card}>
       <View style={styles.header}>
         <Text variant="label" color="accentText" style={styles.sceneNumber}>
           {t('list.sceneNumber', { number: sceneNumber })}

@@ -1,10 +1,11 @@
 import type { Dialogue } from '@genba/api-types';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
+import type { FlashListRef } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type DownloadStatus, useIndustriesDownload, useIndustryContent } from '../../hooks/useCatalogue';
 import { useFocusedSelector } from '../../hooks/useStore';
@@ -12,7 +13,7 @@ import { selectStudyEvents } from '../../stores/learnerSelectors';
 import { spacing } from '../../theme';
 import { IndustryFilter, useIndustryFilter } from '../industries/IndustryFilter';
 import { ListPlaceholder } from '../industries/ListPlaceholder';
-import { EmptyState, Screen, TabHeader } from '../ui';
+import { EmptyState, Screen, TabHeader, VirtualList } from '../ui';
 import { DIALOGUE_CARD_HEIGHT, DialogueCard } from './DialogueCard';
 
 const selectPractisedDialogueIds = createSelector(
@@ -44,28 +45,30 @@ function DialogueList({ industryId }: { industryId: string }) {
   const navigation = useNavigation();
   const { content, ...download } = useIndustryContent(industryId);
   const practisedIds = useFocusedSelector(selectPractisedDialogueIds);
-  const listRef = useRef<FlatList<Dialogue>>(null);
+  const listRef = useRef<FlashListRef<Dialogue>>(null);
   useScrollToTop(listRef);
 
   if (!content) return <DialogueListPlaceholder {...download} />;
+  if (content.dialogues.length === 0) {
+    return (
+      <EmptyState
+        icon={MessagesSquare}
+        title={t('list.empty')}
+        action={{ label: t('list.chooseIndustries'), onPress: () => navigation.navigate('IndustryPicker') }}
+      />
+    );
+  }
   return (
-    <FlatList
+    <VirtualList
       ref={listRef}
       data={content.dialogues}
-      extraData={practisedIds}
-      initialNumToRender={4}
-      windowSize={5}
+      keyExtractor={(dialogue) => dialogue.id}
       contentContainerStyle={styles.list}
       renderItem={({ item, index }) => (
-        <DialogueCard dialogue={item} sceneNumber={index + 1} isPractised={practisedIds.has(item.id)} />
+        <View style={styles.item}>
+          <DialogueCard dialogue={item} sceneNumber={index + 1} isPractised={practisedIds.has(item.id)} />
+        </View>
       )}
-      ListEmptyComponent={
-        <EmptyState
-          icon={MessagesSquare}
-          title={t('list.empty')}
-          action={{ label: t('list.chooseIndustries'), onPress: () => navigation.navigate('IndustryPicker') }}
-        />
-      }
     />
   );
 }
@@ -76,11 +79,6 @@ function DialogueListPlaceholder(download: DownloadStatus) {
 }
 
 const styles = StyleSheet.create({
-  list: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-  },
+  list: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  item: { paddingBottom: spacing.md },
 });
