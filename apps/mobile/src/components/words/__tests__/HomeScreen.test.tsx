@@ -64,3 +64,12 @@ test('an industry that is not downloaded can be retried', async () => {
   await advanceTimers(0);
   expect(screen.getByRole('button', { name: 'Study Hotels' })).toBeOnTheScreen();
 });
+
+test('a card that is deferred past the first frame is rendered', async () => {
+  const server = createServer();
+  const { industries } = server.handlers['GET /industries']();
+  const selectedIndustries = industries.filter(({ parentId, wordCount }) => parentId && wordCount).slice(0, 3);
+  server.settings = { ...server.settings, selectedIndustryIds: selectedIndustries.map(({ id }) => id) };
+  await renderApp({ server });
+  expect(screen.getAllByRole('button', { name: /^Study / })).toHaveLength(3);
+});
